@@ -1,0 +1,7 @@
+from typing import Literal
+
+from huntdesk.schemas import ResponseSchema
+
+
+class HuntMessage(ResponseSchema):
+    type: Literal["hunt"]

@@ -1,0 +1,34 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import ForeignKey, String
+from sqlalchemy.orm import Mapped, mapped_column
+
+from huntdesk.models.base import Base, CreationTime, PrimaryKey
+
+
+class Account(Base):
+    __tablename__ = "accounts"
+
+    id: Mapped[PrimaryKey]
+    email: Mapped[str] = mapped_column(String(512), unique=True)
+    password_hash: Mapped[str | None] = mapped_column(String(255))
+    # Random until the first SSO sign-in replaces it with the issuer's `sub` and sets sso_bound_at.
+    auth_subject: Mapped[str] = mapped_column(
+        String(255), unique=True, default=lambda: str(uuid4())
+    )
+    sso_bound_at: Mapped[datetime | None]
+    created_at: Mapped[CreationTime]
+
+
+class SignIn(Base):
+    """One signed-in device. Deleting the row revokes its access and refresh tokens."""
+
+    __tablename__ = "sign_ins"
+
+    id: Mapped[PrimaryKey]
+    account_id: Mapped[UUID] = mapped_column(ForeignKey("accounts.id"), index=True)
+    # The `generation` claim of the newest refresh token.
+    generation: Mapped[int] = mapped_column(default=1)
+    created_at: Mapped[CreationTime]
+    expires_at: Mapped[datetime]

@@ -1,0 +1,65 @@
+"""Rate limits, counted in Redis. While Redis is unavailable no request is limited."""
+
+import math
+import time
+from dataclasses import dataclass
+from functools import cache
+from hashlib import sha256
+
+from fastapi import Request
+from limits import RateLimitItem
+from limits.errors import StorageError
+from limits.storage import RedisStorage
+from limits.strategies import MovingWindowRateLimiter
+
+from huntdesk.errors import RateLimitedError
+from huntdesk.logs import logger
+from huntdesk.redis_client import get_key_prefix, get_redis
+from huntdesk.settings import get_settings
+
+
+@dataclass(frozen=True)
+class RateLimit:
+    name: str
+    rate: RateLimitItem
+    message: str
+
+
+@cache
+def get_limiter() -> MovingWindowRateLimiter:
+    storage = RedisStorage(
+        get_settings().redis_url,
+        connection_pool=get_redis().connection_pool,
+        key_prefix=f"{get_key_prefix()}limits",
+        wrap_exceptions=True,
+    )
+    return MovingWindowRateLimiter(storage)
+
+
+def get_client_address(request: Request) -> str:
+    return request.client.host if request.client else "unknown"
+
+
+def hash_identifiers(identifiers: tuple[object, ...]) -> str:
+    """Keep emails and addresses out of Redis keys."""
+    return sha256(repr(identifiers).encode()).hexdigest()
+
+
+def check_rate_limit(limit: RateLimit, *identifiers: object) -> None:
+    """Raise RateLimitedError if `identifiers` have used up `limit`. Records no hit."""
+    try:
+        window = get_limiter().get_window_stats(
+            limit.rate, limit.name, hash_identifiers(identifiers)
+        )
+    except StorageError:
+        logger.warning("rate_limit_storage_unavailable", limit=limit.name)
+        return
+    if window.remaining <= 0:
+        raise RateLimitedError(limit.message, max(1, math.ceil(window.reset_time - time.time())))
+
+
+def record_rate_limit_hit(limit: RateLimit, *identifiers: object) -> None:
+    try:
+        get_limiter().hit(limit.rate, limit.name, hash_identifiers(identifiers))
+    except StorageError:
+        logger.warning("rate_limit_storage_unavailable", limit=limit.name)
