@@ -3,9 +3,13 @@
 from pkgutil import iter_modules
 
 from celery import Celery
+from celery.canvas import Signature
+from kombu.exceptions import OperationalError
+from sqlalchemy.orm import Session
 
 import huntdesk
-from huntdesk.logs import configure_logging
+from huntdesk.database import run_after_commit
+from huntdesk.logs import configure_logging, logger
 from huntdesk.redis_client import REDIS_TIMEOUT_SECONDS, get_key_prefix
 from huntdesk.settings import get_settings
 
@@ -34,3 +38,18 @@ app.add_defaults(build_configuration)
 app.autodiscover_tasks(
     [f"huntdesk.{module.name}" for module in iter_modules(huntdesk.__path__) if module.ispkg]
 )
+
+
+def enqueue_after_commit(session: Session, signature: "Signature[None]") -> None:
+    """Enqueue `signature`, written `task.s(...)`, once `session` has committed.
+
+    The task is dropped while Redis is unavailable, so a periodic task must find the same work.
+    """
+
+    def enqueue_task() -> None:
+        try:
+            signature.apply_async()
+        except OperationalError:
+            logger.warning("task_enqueue_failed", task=signature.task)
+
+    run_after_commit(session, enqueue_task)

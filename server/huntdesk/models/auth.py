@@ -1,4 +1,5 @@
 from datetime import datetime
+from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey, String
@@ -31,4 +32,29 @@ class SignIn(Base):
     # The `generation` claim of the newest refresh token.
     generation: Mapped[int] = mapped_column(default=1)
     created_at: Mapped[CreationTime]
-    expires_at: Mapped[datetime]
+    expires_at: Mapped[datetime] = mapped_column(index=True)
+
+
+class LinkType(StrEnum):
+    INVITATION = auto()
+    PASSWORD_RESET = auto()
+
+
+class LinkToken(Base):
+    """The token of a mailed link. Setting a password deletes every row of the account."""
+
+    __tablename__ = "link_tokens"
+
+    token_hash: Mapped[str] = mapped_column(String(64), primary_key=True)
+    account_id: Mapped[UUID] = mapped_column(ForeignKey("accounts.id"), index=True)
+    type: Mapped[LinkType]
+    expires_at: Mapped[datetime] = mapped_column(index=True)
+
+
+class UsedSsoToken(Base):
+    """The `jti` of an accepted SSO token, stored until the token expires."""
+
+    __tablename__ = "used_sso_tokens"
+
+    jti_hash: Mapped[str] = mapped_column(String(64), primary_key=True)
+    expires_at: Mapped[datetime] = mapped_column(index=True)

@@ -58,6 +58,17 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
     )
     op.create_table(
+        "used_sso_tokens",
+        sa.Column("jti_hash", sa.String(length=64), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("jti_hash", name=op.f("pk_used_sso_tokens")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_used_sso_tokens_expires_at"), "used_sso_tokens", ["expires_at"], unique=False
+    )
+    op.create_table(
         "daily_location_stats",
         sa.Column("location_id", sa.Uuid(native_uuid=False), nullable=False),
         sa.Column("day", sa.Date(), nullable=False),
@@ -74,6 +85,59 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
     )
     op.create_table(
+        "link_tokens",
+        sa.Column("token_hash", sa.String(length=64), nullable=False),
+        sa.Column("account_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("invitation", "password_reset", name="linktype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_link_tokens_account_id")
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_link_tokens")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(op.f("ix_link_tokens_account_id"), "link_tokens", ["account_id"], unique=False)
+    op.create_index(op.f("ix_link_tokens_expires_at"), "link_tokens", ["expires_at"], unique=False)
+    op.create_table(
+        "outbox_mail",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("account_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("invitation", "password_reset", name="linktype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "sent", "failed", name="mailstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column(
+            "failure_reason",
+            sa.String(length=120, collation="utf8mb4_unicode_520_ci"),
+            nullable=True,
+        ),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_outbox_mail_account_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_mail")),
+        sa.UniqueConstraint("account_id", "type", name=op.f("uq_outbox_mail_account_id_type")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_outbox_mail_next_attempt_at"), "outbox_mail", ["next_attempt_at"], unique=False
+    )
+    op.create_index(op.f("ix_outbox_mail_status"), "outbox_mail", ["status"], unique=False)
+    op.create_table(
         "sign_ins",
         sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
         sa.Column("account_id", sa.Uuid(native_uuid=False), nullable=False),
@@ -88,6 +152,7 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
     )
     op.create_index(op.f("ix_sign_ins_account_id"), "sign_ins", ["account_id"], unique=False)
+    op.create_index(op.f("ix_sign_ins_expires_at"), "sign_ins", ["expires_at"], unique=False)
     op.create_table(
         "staff_profiles",
         sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
@@ -511,7 +576,10 @@ def downgrade() -> None:
     op.drop_table("hunts")
     op.drop_table("staff_profiles")
     op.drop_table("sign_ins")
+    op.drop_table("outbox_mail")
+    op.drop_table("link_tokens")
     op.drop_table("daily_location_stats")
+    op.drop_table("used_sso_tokens")
     op.drop_table("locations")
     op.drop_table("audit_events")
     op.drop_table("accounts")
