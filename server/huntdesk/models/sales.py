@@ -50,7 +50,13 @@ class Sale(Base):
     __tablename__ = "sales"
     __table_args__ = (
         Index(None, "hunt_id", "reserved_until"),
-        Index(None, "location_id", "local_day"),
+        # The sales history's sort order, alone and after each of its filters.
+        Index(None, "local_day", "created_at"),
+        Index(None, "location_id", "local_day", "created_at"),
+        Index(None, "hunt_id", "local_day", "created_at"),
+        # A seller's sales during a shift, and the locations at which a seller has sold.
+        Index(None, "staff_id", "created_at"),
+        Index(None, "staff_id", "location_id"),
         TABLE_OPTIONS,
     )
 
@@ -58,24 +64,27 @@ class Sale(Base):
     hunt_id: Mapped[UUID] = mapped_column(ForeignKey("hunts.id"))
     # Copied from the hunt, whose location is fixed after Draft.
     location_id: Mapped[UUID]
-    staff_id: Mapped[UUID] = mapped_column(ForeignKey("staff_profiles.id"), index=True)
+    staff_id: Mapped[UUID] = mapped_column(ForeignKey("staff_profiles.id"))
     quantity: Mapped[int]
     unit_price_cents: Mapped[MinorUnits]
     amount_cents: Mapped[MinorUnits]
     currency: Mapped[CurrencyCode]
     method: Mapped[PaymentMethod]
     tendered_cents: Mapped[MinorUnits | None]
-    payment_ref: Mapped[ShortString | None]
+    payment_ref: Mapped[ShortString | None] = mapped_column(index=True)
     client_ref: Mapped[UUID] = mapped_column(unique=True)
+    receipt_token_hash: Mapped[str | None] = mapped_column(String(64), unique=True)
     # Write this column and read `status`.
     stored_status: Mapped[SaleStatus] = mapped_column(build_enum_type(SaleStatus))
-    conflict_reason: Mapped[ConflictReason | None]
+    # Set only until the conflict is accepted or refunded.
+    conflict_reason: Mapped[ConflictReason | None] = mapped_column(index=True)
     # Set only while a card sale waits for its payment result.
     reserved_until: Mapped[datetime | None] = mapped_column()
     # Set once the money is taken, conflicts included. Gross revenue sums the rows that have it.
     paid_at: Mapped[datetime | None]
     # The report day, in the location's time zone.
     local_day: Mapped[date]
+    # The time of the sale at the register, which for a replay precedes the insert.
     created_at: Mapped[CreationTime]
     updated_at: Mapped[UpdateTime] = mapped_column(index=True)
 
@@ -102,12 +111,17 @@ class UnlockCode(Base):
 
 class Refund(Base):
     __tablename__ = "refunds"
-    __table_args__ = (Index(None, "location_id", "local_day"), TABLE_OPTIONS)
+    __table_args__ = (
+        Index(None, "local_day", "created_at"),
+        Index(None, "location_id", "local_day", "created_at"),
+        Index(None, "staff_id", "created_at"),
+        TABLE_OPTIONS,
+    )
 
     id: Mapped[PrimaryKey]
     sale_id: Mapped[UUID] = mapped_column(ForeignKey("sales.id"), index=True)
     location_id: Mapped[UUID]
-    staff_id: Mapped[UUID] = mapped_column(ForeignKey("staff_profiles.id"), index=True)
+    staff_id: Mapped[UUID] = mapped_column(ForeignKey("staff_profiles.id"))
     ticket_count: Mapped[int]
     amount_cents: Mapped[MinorUnits]
     reason: Mapped[LongString]

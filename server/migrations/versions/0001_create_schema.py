@@ -301,6 +301,7 @@ def upgrade() -> None:
             "payment_ref", sa.String(length=120, collation="utf8mb4_unicode_520_ci"), nullable=True
         ),
         sa.Column("client_ref", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("receipt_token_hash", sa.String(length=64), nullable=True),
         sa.Column(
             "stored_status",
             sa.Enum(
@@ -339,8 +340,16 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sales")),
         sa.UniqueConstraint("client_ref", name=op.f("uq_sales_client_ref")),
+        sa.UniqueConstraint("receipt_token_hash", name=op.f("uq_sales_receipt_token_hash")),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(op.f("ix_sales_conflict_reason"), "sales", ["conflict_reason"], unique=False)
+    op.create_index(
+        op.f("ix_sales_hunt_id_local_day_created_at"),
+        "sales",
+        ["hunt_id", "local_day", "created_at"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_sales_hunt_id_reserved_until"),
@@ -349,9 +358,21 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_sales_location_id_local_day"), "sales", ["location_id", "local_day"], unique=False
+        op.f("ix_sales_local_day_created_at"), "sales", ["local_day", "created_at"], unique=False
     )
-    op.create_index(op.f("ix_sales_staff_id"), "sales", ["staff_id"], unique=False)
+    op.create_index(
+        op.f("ix_sales_location_id_local_day_created_at"),
+        "sales",
+        ["location_id", "local_day", "created_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_sales_payment_ref"), "sales", ["payment_ref"], unique=False)
+    op.create_index(
+        op.f("ix_sales_staff_id_created_at"), "sales", ["staff_id", "created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_sales_staff_id_location_id"), "sales", ["staff_id", "location_id"], unique=False
+    )
     op.create_index(op.f("ix_sales_updated_at"), "sales", ["updated_at"], unique=False)
     op.create_table(
         "stops",
@@ -455,13 +476,21 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_refunds_created_at"), "refunds", ["created_at"], unique=False)
     op.create_index(
-        op.f("ix_refunds_location_id_local_day"),
+        op.f("ix_refunds_local_day_created_at"),
         "refunds",
-        ["location_id", "local_day"],
+        ["local_day", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_refunds_location_id_local_day_created_at"),
+        "refunds",
+        ["location_id", "local_day", "created_at"],
         unique=False,
     )
     op.create_index(op.f("ix_refunds_sale_id"), "refunds", ["sale_id"], unique=False)
-    op.create_index(op.f("ix_refunds_staff_id"), "refunds", ["staff_id"], unique=False)
+    op.create_index(
+        op.f("ix_refunds_staff_id_created_at"), "refunds", ["staff_id", "created_at"], unique=False
+    )
     op.create_table(
         "unlock_codes",
         sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),

@@ -1,0 +1,64 @@
+"""Which sales a staff member can see: those of the hunts in scope, plus their own."""
+
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, or_, select, true, union
+from sqlalchemy.orm import Session
+
+from huntdesk.auth.dependencies import AuthenticatedStaff
+from huntdesk.database import lock_rows
+from huntdesk.errors import NotFoundError
+from huntdesk.hunts.scope import build_hunt_condition
+from huntdesk.models.hunts import Hunt
+from huntdesk.models.sales import Refund, Sale
+from huntdesk.models.staff import StaffRole
+
+
+class LockedSale(NamedTuple):
+    sale: Sale
+    hunt: Hunt
+    is_hunt_in_scope: bool
+
+
+def build_sale_condition(staff: AuthenticatedStaff) -> ColumnElement[bool]:
+    if staff.role == StaffRole.DIRECTOR:
+        return true()
+    hunt_ids = select(Hunt.id).where(build_hunt_condition(staff)).correlate(None)
+    return or_(Sale.staff_id == staff.id, Sale.hunt_id.in_(hunt_ids))
+
+
+def build_list_conditions(
+    session: Session,
+    staff: AuthenticatedStaff,
+    model: type[Sale | Refund],
+    location_id: UUID | None,
+) -> list[ColumnElement[bool]]:
+    """Restrict rows of `model` to the sales that `staff` can see, at `location_id` if given.
+
+    No index serves the OR of `build_sale_condition`, so a list of locations bounds the scan.
+    """
+    conditions = [build_sale_condition(staff)]
+    if location_id:
+        conditions.append(model.location_id == location_id)
+    elif staff.role != StaffRole.DIRECTOR:
+        statement = union(
+            select(Hunt.location_id).where(build_hunt_condition(staff)),
+            select(Sale.location_id).where(Sale.staff_id == staff.id).distinct(),
+        )
+        conditions.append(model.location_id.in_(session.scalars(statement).all()))
+    return conditions
+
+
+def lock_visible_sale(session: Session, staff: AuthenticatedStaff, sale_id: UUID) -> LockedSale:
+    """Lock the hunt of the sale, then the sale."""
+    row = session.execute(
+        select(Sale.hunt_id, build_hunt_condition(staff).label("is_hunt_in_scope"))
+        .join_from(Sale, Hunt)
+        .where(Sale.id == sale_id, build_sale_condition(staff))
+    ).first()
+    if row is None:
+        raise NotFoundError("sale")
+    hunt = session.scalars(lock_rows(select(Hunt).where(Hunt.id == row.hunt_id))).one()
+    sale = session.scalars(lock_rows(select(Sale).where(Sale.id == sale_id))).one()
+    return LockedSale(sale, hunt, row.is_hunt_in_scope)
