@@ -1,5 +1,7 @@
 """Creation, editing, review and deletion of challenges."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from uuid import UUID
 
 from sqlalchemy import exists, func, select
@@ -22,20 +24,24 @@ from huntdesk.live.publisher import publish_hunt_change
 from huntdesk.models.challenges import Challenge, ChallengeStatus, ChallengeType
 from huntdesk.models.hunts import Hunt
 from huntdesk.models.participants import Completion
+from huntdesk.participants.progress import recompute_progress_after
 from huntdesk.stops.scope import lock_stop_hunt
 
 MAX_CHALLENGES_PER_STOP = 50
 
 
-def lock_editable_challenge(
+@contextmanager
+def edit_challenge(
     session: Session, staff: AuthenticatedStaff, challenge_id: UUID
-) -> tuple[Hunt, Challenge]:
+) -> Iterator[tuple[Hunt, Challenge]]:
+    """Lock the hunt, its participants and the challenge; recompute progress after the block."""
     hunt = lock_visible_hunt(session, staff, get_challenge(session, staff, challenge_id).hunt_id)
     check_hunt_editable(hunt)
-    challenge = session.scalar(lock_rows(select(Challenge).where(Challenge.id == challenge_id)))
-    if challenge is None:
-        raise NotFoundError("challenge")
-    return hunt, challenge
+    with recompute_progress_after(session, hunt.id):
+        challenge = session.scalar(lock_rows(select(Challenge).where(Challenge.id == challenge_id)))
+        if challenge is None:
+            raise NotFoundError("challenge")
+        yield hunt, challenge
 
 
 def record_challenge_change(
@@ -80,10 +86,10 @@ def create_challenge(
 def update_challenge(
     session: Session, staff: AuthenticatedStaff, challenge_id: UUID, request: UpdateChallengeRequest
 ) -> None:
-    hunt, challenge = lock_editable_challenge(session, staff, challenge_id)
-    increment_version(challenge, request.version)
-    apply_changes(challenge, get_changes(challenge, request))
-    submit_challenge(challenge, staff.id, request.is_draft)
+    with edit_challenge(session, staff, challenge_id) as (hunt, challenge):
+        increment_version(challenge, request.version)
+        apply_changes(challenge, get_changes(challenge, request))
+        submit_challenge(challenge, staff.id, request.is_draft)
     record_challenge_change(session, staff, hunt, challenge, "challenge.updated")
 
 
@@ -93,20 +99,20 @@ def review_challenge(
     is_rejection = request.decision == "rejected"
     if is_rejection and not request.reason:
         raise InvalidInputError({"reason": "Give a reason, so the author knows what to change"})
-    hunt, challenge = lock_editable_challenge(session, staff, challenge_id)
-    increment_version(challenge, request.version)
-    if challenge.status != ChallengeStatus.PENDING:
-        raise ConflictError("challenge_not_pending", "This challenge isn't waiting for review")
-    challenge.status = ChallengeStatus(request.decision)
-    challenge.reject_reason = request.reason if is_rejection else None
+    with edit_challenge(session, staff, challenge_id) as (hunt, challenge):
+        increment_version(challenge, request.version)
+        if challenge.status != ChallengeStatus.PENDING:
+            raise ConflictError("challenge_not_pending", "This challenge isn't waiting for review")
+        challenge.status = ChallengeStatus(request.decision)
+        challenge.reject_reason = request.reason if is_rejection else None
     record_challenge_change(session, staff, hunt, challenge, f"challenge.{request.decision}")
 
 
 def delete_challenge(session: Session, staff: AuthenticatedStaff, challenge_id: UUID) -> None:
-    hunt, challenge = lock_editable_challenge(session, staff, challenge_id)
-    if session.scalar(select(exists().where(Completion.challenge_id == challenge_id))):
-        raise ConflictError(
-            "challenge_has_completions", "A challenge with completions can't be deleted"
-        )
-    session.delete(challenge)
+    with edit_challenge(session, staff, challenge_id) as (hunt, challenge):
+        if session.scalar(select(exists().where(Completion.challenge_id == challenge_id))):
+            raise ConflictError(
+                "challenge_has_completions", "A challenge with completions can't be deleted"
+            )
+        session.delete(challenge)
     record_challenge_change(session, staff, hunt, challenge, "challenge.deleted")

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 from huntdesk.auth.dependencies import AuthenticatedStaff
 from huntdesk.errors import ConflictError
 from huntdesk.hunts.events import record_hunt_change
+from huntdesk.hunts.live_time import track_interruption
 from huntdesk.hunts.publish_blockers import find_publish_blockers
 from huntdesk.hunts.rules import check_hunt_editable
 from huntdesk.hunts.scope import lock_visible_hunt
@@ -42,19 +43,22 @@ def apply_transition(
         blockers = find_publish_blockers(session, hunt_id, hunt.ends_at)
         if blockers:
             raise ConflictError("publish_blocked", "\n".join(item.message for item in blockers))
-    hunt.stored_status = transition.stored_status
+    with track_interruption(session, hunt):
+        hunt.stored_status = transition.stored_status
     record_hunt_change(session, staff, hunt, f"hunt.{transition.past_participle}")
 
 
 def suspend_hunt(session: Session, staff: AuthenticatedStaff, hunt_id: UUID, reason: str) -> None:
     hunt = lock_visible_hunt(session, staff, hunt_id)
     check_hunt_editable(hunt)
-    hunt.suspension_reason = reason
+    with track_interruption(session, hunt):
+        hunt.suspension_reason = reason
     record_hunt_change(session, staff, hunt, "hunt.suspended", {"reason": reason})
 
 
 def lift_suspension(session: Session, staff: AuthenticatedStaff, hunt_id: UUID) -> None:
     hunt = lock_visible_hunt(session, staff, hunt_id)
     if hunt.suspension_reason is not None:
-        hunt.suspension_reason = None
+        with track_interruption(session, hunt):
+            hunt.suspension_reason = None
         record_hunt_change(session, staff, hunt, "hunt.suspension_lifted")

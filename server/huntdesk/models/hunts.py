@@ -51,6 +51,8 @@ class Hunt(Versioned, Base):
         build_enum_type(HuntStatus), default=HuntStatus.DRAFT
     )
     suspension_reason: Mapped[LongString | None]
+    # When the current pause or suspension began.
+    interrupted_at: Mapped[datetime | None]
     # The hunt that this one was duplicated from.
     source_hunt_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("hunts.id", ondelete="SET NULL"), index=True
@@ -87,3 +89,14 @@ class ConciergeAssignment(Base):
         ForeignKey("staff_profiles.id"), primary_key=True, index=True
     )
     assigned_at: Mapped[CreationTime]
+
+
+class HuntInterruption(Base):
+    """A past interval during which the hunt was paused, suspended or both."""
+
+    __tablename__ = "hunt_interruptions"
+
+    id: Mapped[PrimaryKey]
+    hunt_id: Mapped[UUID] = mapped_column(ForeignKey("hunts.id", ondelete="CASCADE"), index=True)
+    started_at: Mapped[datetime]
+    ended_at: Mapped[datetime]

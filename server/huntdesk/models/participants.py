@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, String, UniqueConstraint
+from sqlalchemy import BigInteger, ForeignKey, Index, String, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from huntdesk.models.base import (
@@ -18,6 +18,7 @@ from huntdesk.models.base import (
 
 class Participant(Versioned, Base):
     __tablename__ = "participants"
+    # This index backs the foreign key. Updating one of its columns would lock the hunt row.
     __table_args__ = (Index(None, "hunt_id", "joined_at"), TABLE_OPTIONS)
 
     id: Mapped[PrimaryKey]
@@ -40,6 +41,7 @@ class Completion(Base):
     __table_args__ = (
         UniqueConstraint("participant_id", "challenge_id", "is_active"),
         Index(None, "hunt_id", "completed_at"),
+        Index(None, "stop_id", "is_active", "participant_id", "challenge_id"),
         TABLE_OPTIONS,
     )
 
@@ -56,3 +58,21 @@ class Completion(Base):
     is_active: Mapped[bool | None] = mapped_column(default=True)
     revoked_at: Mapped[datetime | None]
     revoke_reason: Mapped[LongString | None]
+
+
+class WrongAnswer(Base):
+    __tablename__ = "wrong_answers"
+    __table_args__ = (
+        Index(None, "participant_id", "challenge_id", "created_at"),
+        Index(None, "challenge_id", "challenge_version"),
+        TABLE_OPTIONS,
+    )
+
+    id: Mapped[int] = mapped_column(BigInteger, primary_key=True)
+    participant_id: Mapped[UUID] = mapped_column(ForeignKey("participants.id"))
+    challenge_id: Mapped[UUID] = mapped_column(ForeignKey("challenges.id", ondelete="CASCADE"))
+    challenge_version: Mapped[int]
+    answer: Mapped[ShortString]
+    # SHA-256 of the normalized answer, which can be many times longer than `answer`.
+    answer_digest: Mapped[str] = mapped_column(String(64))
+    created_at: Mapped[CreationTime]

@@ -15,6 +15,7 @@ from huntdesk.hunts.scope import lock_visible_hunt
 from huntdesk.models.challenges import Challenge
 from huntdesk.models.participants import Completion
 from huntdesk.models.stops import Stop
+from huntdesk.participants.progress import recompute_progress_after
 from huntdesk.stops.schemas import MAX_STOPS_PER_HUNT, CreateStopRequest, UpdateStopRequest
 from huntdesk.stops.scope import lock_stop_hunt
 
@@ -37,8 +38,8 @@ def create_stop(
     if stop_count >= MAX_STOPS_PER_HUNT:
         raise InvalidInputError({"stops": f"A hunt can have at most {MAX_STOPS_PER_HUNT} stops"})
     stop = Stop(**request.model_dump(), hunt_id=hunt_id, order=stop_count + 1)
-    session.add(stop)
-    session.flush()
+    with recompute_progress_after(session, hunt_id):
+        session.add(stop)
     record_hunt_change(session, staff, hunt, "hunt.stop_added", {"stop": stop.title})
     return stop
 
@@ -72,8 +73,9 @@ def delete_stop(session: Session, staff: AuthenticatedStaff, stop_id: UUID) -> N
     hunt, stop = lock_stop_hunt(session, staff, stop_id)
     check_stops_editable(hunt)
     completions = select(Completion.id).join(Challenge).where(Challenge.stop_id == stop_id)
-    if session.scalar(select(completions.exists())):
-        raise ConflictError("stop_has_completions", "A stop with completions can't be deleted")
-    session.delete(stop)
+    with recompute_progress_after(session, hunt.id):
+        if session.scalar(select(completions.exists())):
+            raise ConflictError("stop_has_completions", "A stop with completions can't be deleted")
+        session.delete(stop)
     renumber_stops(load_ordered_stops(session, hunt.id))
     record_hunt_change(session, staff, hunt, "hunt.stop_deleted", {"stop": stop.title})

@@ -217,6 +217,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("suspension_reason", sa.Text(), nullable=True),
+        sa.Column("interrupted_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("source_hunt_id", sa.Uuid(native_uuid=False), nullable=True),
         sa.Column("created_by", sa.Uuid(native_uuid=False), nullable=False),
         sa.Column("updated_at", mysql.DATETIME(fsp=6), nullable=False),
@@ -258,6 +259,32 @@ def upgrade() -> None:
         op.f("ix_staff_locations_location_id"), "staff_locations", ["location_id"], unique=False
     )
     op.create_table(
+        "announcements",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("hunt_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("author_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("message", sa.Text(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["staff_profiles.id"], name=op.f("fk_announcements_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["hunt_id"], ["hunts.id"], name=op.f("fk_announcements_hunt_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_announcements")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_announcements_author_id"), "announcements", ["author_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_announcements_hunt_id_created_at"),
+        "announcements",
+        ["hunt_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
         "concierge_assignments",
         sa.Column("hunt_id", sa.Uuid(native_uuid=False), nullable=False),
         sa.Column("staff_id", sa.Uuid(native_uuid=False), nullable=False),
@@ -280,6 +307,25 @@ def upgrade() -> None:
         "concierge_assignments",
         ["staff_id"],
         unique=False,
+    )
+    op.create_table(
+        "hunt_interruptions",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("hunt_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("started_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("ended_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["hunt_id"],
+            ["hunts.id"],
+            name=op.f("fk_hunt_interruptions_hunt_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_hunt_interruptions")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_hunt_interruptions_hunt_id"), "hunt_interruptions", ["hunt_id"], unique=False
     )
     op.create_table(
         "sales",
@@ -590,9 +636,52 @@ def upgrade() -> None:
         ["hunt_id", "completed_at"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_completions_stop_id_is_active_participant_id_challenge_id"),
+        "completions",
+        ["stop_id", "is_active", "participant_id", "challenge_id"],
+        unique=False,
+    )
+    op.create_table(
+        "wrong_answers",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("participant_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("challenge_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("challenge_version", sa.Integer(), nullable=False),
+        sa.Column(
+            "answer", sa.String(length=120, collation="utf8mb4_unicode_520_ci"), nullable=False
+        ),
+        sa.Column("answer_digest", sa.String(length=64), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["challenge_id"],
+            ["challenges.id"],
+            name=op.f("fk_wrong_answers_challenge_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["participant_id"], ["participants.id"], name=op.f("fk_wrong_answers_participant_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_wrong_answers")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_wrong_answers_challenge_id_challenge_version"),
+        "wrong_answers",
+        ["challenge_id", "challenge_version"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_wrong_answers_participant_id_challenge_id_created_at"),
+        "wrong_answers",
+        ["participant_id", "challenge_id", "created_at"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("wrong_answers")
     op.drop_table("completions")
     op.drop_table("participants")
     op.drop_table("unlock_codes")
@@ -600,7 +689,9 @@ def downgrade() -> None:
     op.drop_table("challenges")
     op.drop_table("stops")
     op.drop_table("sales")
+    op.drop_table("hunt_interruptions")
     op.drop_table("concierge_assignments")
+    op.drop_table("announcements")
     op.drop_table("staff_locations")
     op.drop_table("hunts")
     op.drop_table("staff_profiles")

@@ -1,0 +1,44 @@
+"""Sends requests to the participant API."""
+
+from uuid import uuid4
+
+from huntdesk.participants.access import issue_participant_token
+from tests.support.clients import build_bearer_headers
+from tests.support.factories import create_participant
+
+
+def redeem_code(client, code, **overrides):
+    body = {"code": code, "displayName": "Team Blue", "clientRef": str(uuid4())}
+    return client.post("/participant/redemptions", json=body | overrides)
+
+
+class ParticipantClient:
+    """Creates a participant of `hunt` and sends requests with its token."""
+
+    def __init__(self, client, hunt, **overrides):
+        self.client = client
+        self.record = create_participant(hunt, **overrides)
+        self.id = str(self.record.id)
+        self.token = issue_participant_token(self.record.id)
+        self.headers = build_bearer_headers(self.token)
+
+    def get_hunt(self):
+        return self.client.get("/participant/hunt", headers=self.headers)
+
+    def get_progress(self):
+        return self.get_hunt().json()["participant"]
+
+    def submit_completion(self, challenge, **fields):
+        body = {"challengeId": str(challenge.id), **fields}
+        return self.client.post("/participant/completions", json=body, headers=self.headers)
+
+    def answer_correctly(self, question):
+        return self.submit_completion(question, answer=question.answer)
+
+    def upload_photo(self, challenge, content, file_name="photo.jpg"):
+        return self.client.post(
+            "/participant/media-completions",
+            data={"challengeId": str(challenge.id)},
+            files={"file": (file_name, content)},
+            headers=self.headers,
+        )
