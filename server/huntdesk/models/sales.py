@@ -54,6 +54,16 @@ class Sale(Base):
         Index(None, "local_day", "created_at"),
         Index(None, "location_id", "local_day", "created_at"),
         Index(None, "hunt_id", "local_day", "created_at"),
+        # Covers the report of all locations.
+        Index(
+            "ix_sales_report",
+            "local_day",
+            "currency",
+            "method",
+            "location_id",
+            "paid_at",
+            "amount_cents",
+        ),
         # A seller's sales during a shift, and the locations at which a seller has sold.
         Index(None, "staff_id", "created_at"),
         Index(None, "staff_id", "location_id"),

@@ -3,7 +3,7 @@
 from itertools import chain
 from uuid import UUID
 
-from sqlalchemy import JSON, ColumnElement, func, select, union
+from sqlalchemy import JSON, ColumnElement, Select, func, select, union
 from sqlalchemy.orm import Session
 
 from huntdesk.auth.dependencies import AuthenticatedStaff
@@ -15,9 +15,14 @@ from huntdesk.models.staff import StaffProfile
 from huntdesk.money import build_integer_sum
 from huntdesk.pagination import fetch_page
 from huntdesk.sales.schemas import SaleDetailResponse, SaleListQuery, SaleResponse
-from huntdesk.sales.scope import build_list_conditions, build_sale_condition
+from huntdesk.sales.scope import build_sale_condition, fetch_location_ids
 from huntdesk.sales.unlock_codes import normalize_unlock_code
 from huntdesk.schemas import Page
+
+
+def select_staff_name(model: type[Sale | Refund]) -> Select[str]:
+    return select(StaffProfile.name).where(StaffProfile.id == model.staff_id)
+
 
 # Subqueries instead of joins: with one table in FROM, MySQL reads a page in index order.
 HUNT_NAME = select(Hunt.name).where(Hunt.id == Sale.hunt_id).label("hunt_name")
@@ -44,18 +49,16 @@ SELECT_SALE_RESPONSES = select(
     HUNT_NAME,
     LOCATION_NAME,
     TIMEZONE,
-    select(StaffProfile.name).where(StaffProfile.id == Sale.staff_id).label("seller_name"),
+    select_staff_name(Sale).label("seller_name"),
     select(build_integer_sum(Refund.amount_cents))
     .where(Refund.sale_id == Sale.id)
     .label("refunded_cents"),
     select(UNLOCK_CODE_ARRAY).where(UnlockCode.sale_id == Sale.id).label("codes"),
 )
 
-SELECT_REFUND_RESPONSES = (
-    select(Refund.__table__, StaffProfile.name.label("staff_name"))
-    .join_from(Refund, StaffProfile)
-    .order_by(Refund.created_at, Refund.id)
-)
+SELECT_REFUND_RESPONSES = select(
+    Refund.__table__, select_staff_name(Refund).label("staff_name")
+).order_by(Refund.created_at, Refund.id)
 
 
 def build_search_condition(search: str) -> ColumnElement[bool]:
@@ -71,7 +74,10 @@ def build_search_condition(search: str) -> ColumnElement[bool]:
 def list_sales(
     session: Session, staff: AuthenticatedStaff, query: SaleListQuery
 ) -> Page[SaleResponse]:
-    conditions = build_list_conditions(session, staff, Sale, query.location_id)
+    conditions = [build_sale_condition(staff)]
+    location_ids = fetch_location_ids(session, staff, query.location_id)
+    if location_ids is not None:
+        conditions.append(Sale.location_id.in_(location_ids))
     if query.hunt_id:
         conditions.append(Sale.hunt_id == query.hunt_id)
     if query.start_date:

@@ -14,10 +14,10 @@ from huntdesk.fields import (
 )
 from huntdesk.models.sales import ConflictReason, PaymentMethod, SaleStatus, UnlockCodeStatus
 from huntdesk.pagination import PageQuery
+from huntdesk.sales.receipt_tokens import RECEIPT_TOKEN_PATTERN
 from huntdesk.schemas import CurrencyFields, RequestSchema, ResponseSchema
 
 MAX_QUANTITY = 10
-RECEIPT_TOKEN_PATTERN = r"^[0-9a-fA-F]{32}$"
 
 Quantity = Annotated[
     int,

@@ -1,5 +1,6 @@
 """Which sales a staff member can see: those of the hunts in scope, plus their own."""
 
+from collections.abc import Sequence
 from typing import NamedTuple
 from uuid import UUID
 
@@ -11,7 +12,7 @@ from huntdesk.database import lock_rows
 from huntdesk.errors import NotFoundError
 from huntdesk.hunts.scope import build_hunt_condition
 from huntdesk.models.hunts import Hunt
-from huntdesk.models.sales import Refund, Sale
+from huntdesk.models.sales import Sale
 from huntdesk.models.staff import StaffRole
 
 
@@ -28,26 +29,22 @@ def build_sale_condition(staff: AuthenticatedStaff) -> ColumnElement[bool]:
     return or_(Sale.staff_id == staff.id, Sale.hunt_id.in_(hunt_ids))
 
 
-def build_list_conditions(
-    session: Session,
-    staff: AuthenticatedStaff,
-    model: type[Sale | Refund],
-    location_id: UUID | None,
-) -> list[ColumnElement[bool]]:
-    """Restrict rows of `model` to the sales that `staff` can see, at `location_id` if given.
+def fetch_location_ids(
+    session: Session, staff: AuthenticatedStaff, location_id: UUID | None
+) -> Sequence[UUID] | None:
+    """Return the locations to scan for the sales of `staff`, or None for all of them.
 
-    No index serves the OR of `build_sale_condition`, so a list of locations bounds the scan.
+    No index serves the OR of `build_sale_condition`, so these bound a list or a report.
     """
-    conditions = [build_sale_condition(staff)]
     if location_id:
-        conditions.append(model.location_id == location_id)
-    elif staff.role != StaffRole.DIRECTOR:
-        statement = union(
-            select(Hunt.location_id).where(build_hunt_condition(staff)),
-            select(Sale.location_id).where(Sale.staff_id == staff.id).distinct(),
-        )
-        conditions.append(model.location_id.in_(session.scalars(statement).all()))
-    return conditions
+        return [location_id]
+    if staff.role == StaffRole.DIRECTOR:
+        return None
+    statement = union(
+        select(Hunt.location_id).where(build_hunt_condition(staff)),
+        select(Sale.location_id).where(Sale.staff_id == staff.id).distinct(),
+    )
+    return session.scalars(statement).all()
 
 
 def lock_visible_sale(session: Session, staff: AuthenticatedStaff, sale_id: UUID) -> LockedSale:

@@ -242,6 +242,38 @@ def upgrade() -> None:
     op.create_index(op.f("ix_hunts_location_id"), "hunts", ["location_id"], unique=False)
     op.create_index(op.f("ix_hunts_source_hunt_id"), "hunts", ["source_hunt_id"], unique=False)
     op.create_table(
+        "shifts",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("staff_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("location_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("currency", sa.String(length=3), nullable=False),
+        sa.Column("opening_cash_cents", sa.BigInteger(), nullable=False),
+        sa.Column("counted_cash_cents", sa.BigInteger(), nullable=True),
+        sa.Column("is_open", sa.Boolean(), nullable=True),
+        sa.Column("local_day", sa.Date(), nullable=False),
+        sa.Column("opened_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("closed_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["location_id"], ["locations.id"], name=op.f("fk_shifts_location_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["staff_id"], ["staff_profiles.id"], name=op.f("fk_shifts_staff_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shifts")),
+        sa.UniqueConstraint("staff_id", "is_open", name=op.f("uq_shifts_staff_id_is_open")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_shifts_local_day_opened_at"), "shifts", ["local_day", "opened_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_shifts_location_id_local_day_opened_at"),
+        "shifts",
+        ["location_id", "local_day", "opened_at"],
+        unique=False,
+    )
+    op.create_table(
         "staff_locations",
         sa.Column("staff_id", sa.Uuid(native_uuid=False), nullable=False),
         sa.Column("location_id", sa.Uuid(native_uuid=False), nullable=False),
@@ -413,6 +445,12 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_sales_payment_ref"), "sales", ["payment_ref"], unique=False)
+    op.create_index(
+        "ix_sales_report",
+        "sales",
+        ["local_day", "currency", "method", "location_id", "paid_at", "amount_cents"],
+        unique=False,
+    )
     op.create_index(
         op.f("ix_sales_staff_id_created_at"), "sales", ["staff_id", "created_at"], unique=False
     )
@@ -693,6 +731,7 @@ def downgrade() -> None:
     op.drop_table("concierge_assignments")
     op.drop_table("announcements")
     op.drop_table("staff_locations")
+    op.drop_table("shifts")
     op.drop_table("hunts")
     op.drop_table("staff_profiles")
     op.drop_table("sign_ins")

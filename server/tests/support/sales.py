@@ -1,5 +1,6 @@
 """Sends point-of-sale requests. Keyword arguments override fields of the request body."""
 
+from datetime import timedelta
 from uuid import uuid4
 
 from huntdesk.clock import get_current_time
@@ -68,3 +69,18 @@ def fetch_sales(staff, **parameters):
 
 def fetch_remaining_capacity(staff, hunt):
     return staff.get(f"/hunts/{hunt.id}").json()["remainingCapacity"]
+
+
+def build_report_parameters(**overrides):
+    """By default the range covers the last 40 days and the next 40."""
+    today = get_current_time().date()
+    margin = timedelta(days=40)
+    return {"startDate": str(today - margin), "endDate": str(today + margin)} | overrides
+
+
+def fetch_report(staff, **overrides):
+    return staff.get("/reports/sales", params=build_report_parameters(**overrides)).json()
+
+
+def get_fields(record, *field_names):
+    return tuple(record[field_name] for field_name in field_names)
