@@ -13,7 +13,7 @@ from huntdesk.models.hunts import Hunt, HuntStatus
 from huntdesk.models.participants import Completion, Participant, WrongAnswer
 from huntdesk.models.stops import Stop
 from huntdesk.participants import access
-from huntdesk.participants.progress import IS_ACTIVE, IS_APPROVED
+from huntdesk.participants.progress import IS_ACTIVE, IS_APPROVED, SELECT_PARTICIPANT_RESPONSES
 from huntdesk.participants.schemas import ParticipantResponse
 
 MAX_WRONG_ANSWERS_PER_MINUTE = 10
@@ -49,11 +49,9 @@ class Attempt:
     rate_limit_window_start: datetime | None
 
 
-LOCK_PARTICIPANT = (
-    select(*Participant.__table__.columns[*ParticipantResponse.model_fields])
-    .where(Participant.id == bindparam("participant_id"))
-    .with_for_update()
-)
+LOCK_PARTICIPANT = SELECT_PARTICIPANT_RESPONSES.where(
+    Participant.id == bindparam("participant_id")
+).with_for_update()
 
 SELECT_OWN_COMPLETIONS = (
     select(Completion.id)

@@ -20,6 +20,10 @@ IS_APPROVED = Challenge.status == ChallengeStatus.APPROVED
 # MySQL uses an index for `= true`, but not for `IS true`.
 IS_ACTIVE = Completion.is_active == true()
 
+SELECT_PARTICIPANT_RESPONSES = select(
+    *Participant.__table__.columns[*ParticipantResponse.model_fields]
+)
+
 
 def select_completed_stops(hunt_id: UUID) -> Select[UUID, UUID]:
     """Select each (participant_id, stop_id) with a completion and no approved challenge left."""

@@ -1,15 +1,17 @@
 """The API of the player's app."""
 
-from typing import Any
+from typing import Annotated, Any
 
-from fastapi import APIRouter, Request, Response
+from fastapi import APIRouter, Form, Request, Response
 
 from huntdesk.database import begin_transaction
+from huntdesk.media import uploads
 from huntdesk.participants import queries, redemptions, submissions
 from huntdesk.participants.access import CurrentParticipantId, issue_participant_token
 from huntdesk.participants.schemas import (
     CompletionRequest,
     CompletionResponse,
+    MediaCompletionRequest,
     ParticipantHuntResponse,
     RedemptionRequest,
     RedemptionResponse,
@@ -46,5 +48,22 @@ def submit_completion(
     participant_id: CurrentParticipantId, body: CompletionRequest, response: Response
 ) -> CompletionResponse:
     completion, is_created = submissions.submit_completion(participant_id, body)
+    response.status_code = 201 if is_created else 200
+    return completion
+
+
+@router.post(
+    "/media-completions",
+    status_code=201,
+    responses=declare_repeat_response(CompletionResponse),
+    dependencies=[uploads.SERIALIZED_CONVERSION],
+    max_body_size=uploads.MAX_UPLOAD_BODY_SIZE,
+)
+def submit_media_completion(
+    participant_id: CurrentParticipantId,
+    form: Annotated[MediaCompletionRequest, Form(media_type="multipart/form-data")],
+    response: Response,
+) -> CompletionResponse:
+    completion, is_created = uploads.submit_photo(participant_id, form.challenge_id, form.file)
     response.status_code = 201 if is_created else 200
     return completion

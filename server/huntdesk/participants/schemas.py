@@ -1,24 +1,20 @@
-import re
-import unicodedata
 from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
+from fastapi import UploadFile
 from pydantic import AfterValidator
 
 from huntdesk.announcements.schemas import ParticipantAnnouncement
 from huntdesk.fields import Latitude, Longitude, OptionalShortText, ShortText
 from huntdesk.models.challenges import ChallengeType
 from huntdesk.models.hunts import HuntStatus
+from huntdesk.sales.unlock_codes import normalize_unlock_code
 from huntdesk.schemas import RequestSchema, ResponseSchema
 
 
-def normalize_code(code: str) -> str:
-    return re.sub(r"\W", "", unicodedata.normalize("NFKC", code)).upper()
-
-
 class RedemptionRequest(RequestSchema):
-    code: Annotated[ShortText, AfterValidator(normalize_code)]
+    code: Annotated[ShortText, AfterValidator(normalize_unlock_code)]
     display_name: ShortText
     client_ref: UUID
 
@@ -28,6 +24,11 @@ class CompletionRequest(RequestSchema):
     answer: OptionalShortText | None = None
     lat: Latitude | None = None
     lng: Longitude | None = None
+
+
+class MediaCompletionRequest(RequestSchema):
+    challenge_id: UUID
+    file: UploadFile
 
 
 class ParticipantResponse(ResponseSchema):

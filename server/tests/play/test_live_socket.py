@@ -14,7 +14,7 @@ from tests.support.factories import (
     create_unlock_codes,
     save_record,
 )
-from tests.support.participants import redeem_code
+from tests.support.participants import approve_challenge, redeem_code, revoke_completion
 
 
 @contextmanager
@@ -67,9 +67,20 @@ def test_approval_sends_recomputed_participant(director, hunt, stop, participant
     challenge = create_challenge(stop, status="pending")
 
     with watch_hunt(director, hunt) as socket:
-        director.post(f"/challenges/{challenge.id}/review", {"decision": "approved", "version": 1})
+        approve_challenge(director, challenge)
 
         assert socket.receive_json()["participant"] == participant.get_progress()
+
+
+def test_revocation_sends_participant_with_higher_version(operator, hunt, participant, question):
+    completion = participant.answer_correctly(question).json()
+    previous_version = participant.get_progress()["version"]
+
+    with watch_hunt(operator, hunt) as socket:
+        revoke_completion(operator, completion)
+        row = socket.receive_json()["participant"]
+
+    assert (row["xpTotal"], row["version"]) == (0, previous_version + 1)
 
 
 def test_pause_sends_hunt_message(operator, hunt):
@@ -154,6 +165,10 @@ def test_unassignment_closes_open_socket_with_4404(concierge, hunt):
             session.delete(assignment)
 
         assert receive_close_code(socket) == 4404
+
+
+def test_request_without_upgrade_returns_426(client, hunt):
+    assert client.get(f"/hunts/{hunt.id}/live").status_code == 426
 
 
 def test_openapi_document_contains_message_schemas():

@@ -1,7 +1,9 @@
-"""Sends requests to the participant API."""
+"""Sends the requests of participants, and the staff requests that act on them."""
 
 from uuid import uuid4
 
+from huntdesk.database import begin_transaction
+from huntdesk.models.sales import UnlockCode
 from huntdesk.participants.access import issue_participant_token
 from tests.support.clients import build_bearer_headers
 from tests.support.factories import create_participant
@@ -10,6 +12,25 @@ from tests.support.factories import create_participant
 def redeem_code(client, code, **overrides):
     body = {"code": code, "displayName": "Team Blue", "clientRef": str(uuid4())}
     return client.post("/participant/redemptions", json=body | overrides)
+
+
+def refund_code(staff, code):
+    return staff.post(f"/sales/{code.sale_id}/refund", {"reason": "Changed plans"})
+
+
+def refund_participant(staff, participant):
+    with begin_transaction() as session:
+        code = session.get_one(UnlockCode, participant.record.unlock_code_id)
+    refund_code(staff, code).raise_for_status()
+
+
+def revoke_completion(staff, completion, reason="Not at the stop"):
+    return staff.post(f"/completions/{completion['id']}/revoke", {"reason": reason})
+
+
+def approve_challenge(director, challenge, version=1):
+    body = {"decision": "approved", "version": version}
+    return director.post(f"/challenges/{challenge.id}/review", body)
 
 
 class ParticipantClient:

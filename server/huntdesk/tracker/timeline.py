@@ -1,0 +1,88 @@
+"""Completions as staff see them: one participant's timeline and a hunt's photo feed."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.orm import Session
+
+from huntdesk.auth.dependencies import AuthenticatedStaff
+from huntdesk.media.urls import build_signed_urls
+from huntdesk.models.challenges import Challenge
+from huntdesk.models.participants import Completion, Participant
+from huntdesk.models.stops import Stop
+from huntdesk.pagination import PageQuery, fetch_page
+from huntdesk.participants.access import IS_REFUNDED
+from huntdesk.participants.progress import IS_ACTIVE, count_stops, find_completed_stop_ids
+from huntdesk.participants.schemas import ParticipantResponse
+from huntdesk.schemas import Page, ResponseSchema
+from huntdesk.tracker.ranking import get_rank
+from huntdesk.tracker.schemas import CompletionDetailResponse, ParticipantDetailResponse
+
+SORT_KEYS = (Completion.completed_at, Completion.id)
+SELECT_COMPLETION_DETAILS = (
+    select(
+        Completion.__table__,
+        Participant.display_name.label("participant_name"),
+        Challenge.title.label("challenge_title"),
+        Challenge.type.label("challenge_type"),
+        Stop.title.label("stop_title"),
+    )
+    .join_from(Completion, Participant)
+    .join(Challenge, Challenge.id == Completion.challenge_id)
+    .join(Stop, Stop.id == Completion.stop_id)
+    .order_by(*(key.desc() for key in SORT_KEYS))
+)
+
+
+class CompletionKey(ResponseSchema):
+    id: UUID
+
+
+def list_completion_details(
+    session: Session, staff: AuthenticatedStaff, condition: ColumnElement[bool]
+) -> list[CompletionDetailResponse]:
+    """Return the completions that match `condition`, with media URLs signed for `staff`."""
+    completions = []
+    for row in session.execute(SELECT_COMPLETION_DETAILS.where(condition)):
+        media_url, thumbnail_url = (
+            build_signed_urls(staff, row.id) if row.media_file_name else (None, None)
+        )
+        completions.append(
+            CompletionDetailResponse(
+                **row._asdict(), media_url=media_url, thumbnail_url=thumbnail_url
+            )
+        )
+    return completions
+
+
+def list_photos(
+    session: Session, staff: AuthenticatedStaff, hunt_id: UUID, query: PageQuery
+) -> Page[CompletionDetailResponse]:
+    statement = select(Completion.id).where(
+        Completion.hunt_id == hunt_id, Completion.media_file_name.is_not(None), IS_ACTIVE
+    )
+    page = fetch_page(
+        session, statement, CompletionKey, query, sort_keys=SORT_KEYS, is_descending=True
+    )
+    is_on_page = Completion.id.in_([key.id for key in page.items])
+    return Page(
+        items=list_completion_details(session, staff, is_on_page), next_cursor=page.next_cursor
+    )
+
+
+def get_participant_detail(
+    session: Session, staff: AuthenticatedStaff, participant: Participant
+) -> ParticipantDetailResponse:
+    is_refunded = session.scalar(
+        select(IS_REFUNDED).select_from(Participant).where(Participant.id == participant.id)
+    )
+    return ParticipantDetailResponse(
+        **dict(ParticipantResponse.model_validate(participant)),
+        rank=get_rank(session, participant),
+        is_refunded=is_refunded,
+        stop_count=count_stops(session, participant.hunt_id),
+        completed_stop_ids=sorted(find_completed_stop_ids(session, participant)),
+        completions=list_completion_details(
+            session, staff, Completion.participant_id == participant.id
+        ),
+    )
