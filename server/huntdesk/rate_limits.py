@@ -58,8 +58,16 @@ def check_rate_limit(limit: RateLimit, *identifiers: object) -> None:
         raise RateLimitedError(limit.message, max(1, math.ceil(window.reset_time - time.time())))
 
 
-def record_rate_limit_hit(limit: RateLimit, *identifiers: object) -> None:
+def record_rate_limit_hit(limit: RateLimit, *identifiers: object) -> bool:
+    """Return whether the hit was within `limit`."""
     try:
-        get_limiter().hit(limit.rate, limit.name, hash_identifiers(identifiers))
+        return get_limiter().hit(limit.rate, limit.name, hash_identifiers(identifiers))
     except StorageError:
         logger.warning("rate_limit_storage_unavailable", limit=limit.name)
+        return True
+
+
+def consume_rate_limit(limit: RateLimit, *identifiers: object) -> None:
+    """Record a hit atomically, or raise RateLimitedError. For limits that count every request."""
+    if not record_rate_limit_hit(limit, *identifiers):
+        check_rate_limit(limit, *identifiers)

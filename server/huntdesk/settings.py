@@ -2,11 +2,19 @@
 
 from functools import cache
 from pathlib import Path
+from typing import Self
 from urllib.parse import urlsplit
 
-from pydantic import Field, SecretStr, field_validator
+from pydantic import Field, SecretStr, field_validator, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import URL, make_url
+
+
+def check_url_scheme(variable_name: str, url: str, *allowed_schemes: str) -> None:
+    scheme = urlsplit(url).scheme
+    if scheme not in allowed_schemes:
+        expected = " or ".join(allowed_schemes)
+        raise ValueError(f'{variable_name} must use the {expected} scheme, got "{scheme}"')
 
 
 class DatabaseSettings(BaseSettings):
@@ -19,9 +27,7 @@ class DatabaseSettings(BaseSettings):
     @field_validator("database_url")
     @classmethod
     def validate_database_scheme(cls, database_url: str) -> str:
-        scheme = urlsplit(database_url).scheme
-        if scheme != "mysql":
-            raise ValueError(f'DATABASE_URL must use the mysql scheme, got "{scheme}"')
+        check_url_scheme("DATABASE_URL", database_url, "mysql")
         return database_url
 
     @property
@@ -42,8 +48,22 @@ class Settings(DatabaseSettings):
 
     @field_validator("public_url")
     @classmethod
-    def remove_trailing_slash(cls, public_url: str) -> str:
+    def normalize_public_url(cls, public_url: str) -> str:
+        check_url_scheme("PUBLIC_URL", public_url, "http", "https")
         return public_url.rstrip("/")
+
+    @field_validator("smtp_url")
+    @classmethod
+    def validate_smtp_scheme(cls, smtp_url: str) -> str:
+        check_url_scheme("SMTP_URL", smtp_url, "smtp", "smtps")
+        return smtp_url
+
+    @model_validator(mode="after")
+    def validate_sso_variables(self) -> Self:
+        values = (self.sso_issuer, self.sso_audience, self.sso_jwks_url)
+        if any(values) and not all(values):
+            raise ValueError("SSO_ISSUER, SSO_AUDIENCE and SSO_JWKS_URL must be set together")
+        return self
 
 
 @cache

@@ -1,15 +1,19 @@
 """The Celery application: `celery -A huntdesk.worker worker --beat`."""
 
+import logging
+from collections.abc import Callable
 from pkgutil import iter_modules
 
-from celery import Celery
+from celery import Celery, Task
 from celery.canvas import Signature
+from celery.schedules import crontab
+from celery.signals import task_failure
 from kombu.exceptions import OperationalError
 from sqlalchemy.orm import Session
 
 import huntdesk
 from huntdesk.database import run_after_commit
-from huntdesk.logs import configure_logging, logger
+from huntdesk.logs import configure_logging, log_exception, logger
 from huntdesk.redis_client import REDIS_TIMEOUT_SECONDS, get_key_prefix
 from huntdesk.settings import get_settings
 
@@ -28,16 +32,43 @@ def build_configuration() -> dict[str, object]:
         "broker_connection_max_retries": None,
         "task_publish_retry": False,
         "task_ignore_result": True,
+        # The default scheduler writes a state file to the working directory.
+        "beat_scheduler": "celery.beat:Scheduler",
+        "worker_redirect_stdouts": False,
     }
 
 
+def log_task_failure(exception: BaseException, **_signal_arguments: object) -> None:
+    log_exception("task_failed", exception)
+
+
 configure_logging()
+# Celery's own failure log includes the exception message, which can contain user data.
+logging.getLogger("celery.app.trace").disabled = True
+task_failure.connect(log_task_failure)
+
 app = Celery("huntdesk")
 app.add_defaults(build_configuration)
 # Each domain's tasks.py declares its own tasks and their schedule.
 app.autodiscover_tasks(
     [f"huntdesk.{module.name}" for module in iter_modules(huntdesk.__path__) if module.ispkg]
 )
+
+
+def schedule_task(
+    schedule: float | crontab,
+) -> Callable[[Callable[[], None]], "Task[[], None]"]:
+    """Declare a periodic task. A numeric `schedule` is an interval in seconds.
+
+    Reads no settings, so the OpenAPI export and the command line can import the task's module.
+    """
+
+    def register_task(function: Callable[[], None]) -> "Task[[], None]":
+        name = f"{function.__module__}.{function.__name__}"
+        app.add_periodic_task(schedule, Signature(name), name=name)
+        return app.task(name=name)(function)
+
+    return register_task
 
 
 def enqueue_after_commit(session: Session, signature: "Signature[None]") -> None:

@@ -1,12 +1,12 @@
-"""Verification of an email and a password, with its rate limits."""
-
-from uuid import UUID
+"""Sign-in with an email and a password, and its rate limits."""
 
 from limits import RateLimitItemPerMinute
 from sqlalchemy import select
 
 from huntdesk.auth.passwords import verify_password
-from huntdesk.database import begin_transaction
+from huntdesk.auth.schemas import TokensResponse
+from huntdesk.auth.sign_ins import create_sign_in
+from huntdesk.database import begin_transaction, lock_rows
 from huntdesk.errors import UnauthorizedError
 from huntdesk.models.auth import Account
 from huntdesk.rate_limits import RateLimit, check_rate_limit, record_rate_limit_hit
@@ -23,15 +23,16 @@ FAILED_SIGN_INS_PER_ADDRESS = RateLimit(
 )
 
 
-def verify_credentials(email: str, password: str, client_address: str) -> UUID:
-    """Return the account id. Holds no database connection while it hashes `password`."""
+def sign_in_with_password(email: str, password: str, client_address: str) -> TokensResponse:
+    """Opens its own transaction, so that no row is locked during a Redis call."""
     check_rate_limit(FAILED_SIGN_INS_PER_EMAIL, email, client_address)
     check_rate_limit(FAILED_SIGN_INS_PER_ADDRESS, client_address)
     with begin_transaction() as session:
-        account = session.scalar(select(Account).where(Account.email == email))
-    is_password_valid = verify_password(password, account.password_hash if account else None)
-    if account is None or not is_password_valid:
-        record_rate_limit_hit(FAILED_SIGN_INS_PER_EMAIL, email, client_address)
-        record_rate_limit_hit(FAILED_SIGN_INS_PER_ADDRESS, client_address)
-        raise UnauthorizedError("invalid_credentials", "Wrong email or password")
-    return account.id
+        # Without the lock, a sign-in with the old password could outlive a concurrent reset.
+        account = session.scalar(lock_rows(select(Account).where(Account.email == email)))
+        is_password_valid = verify_password(password, account.password_hash if account else None)
+        if account and is_password_valid:
+            return create_sign_in(session, account.id)
+    record_rate_limit_hit(FAILED_SIGN_INS_PER_EMAIL, email, client_address)
+    record_rate_limit_hit(FAILED_SIGN_INS_PER_ADDRESS, client_address)
+    raise UnauthorizedError("invalid_credentials", "Wrong email or password")

@@ -3,6 +3,7 @@
 from datetime import timedelta
 from enum import StrEnum, auto
 from functools import cache
+from hashlib import sha256
 from typing import Any
 from uuid import UUID, uuid4
 
@@ -40,3 +41,7 @@ def decode_token(token_type: TokenType, token: str) -> dict[str, Any]:
         return jwt.decode(token, get_signing_key(), audience=token_type.value)
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError from error
+
+
+def hash_token(token: str) -> str:
+    return sha256(token.encode()).hexdigest()

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, String
+from sqlalchemy import ForeignKey, String, or_
 from sqlalchemy.orm import Mapped, mapped_column
 
 from huntdesk.models.base import Base, CreationTime, PrimaryKey
@@ -20,6 +20,10 @@ class Account(Base):
     )
     sso_bound_at: Mapped[datetime | None]
     created_at: Mapped[CreationTime]
+
+
+# True once the invitation is accepted, by setting a password or by signing in through SSO.
+HAS_CREDENTIALS = or_(Account.password_hash.is_not(None), Account.sso_bound_at.is_not(None))
 
 
 class SignIn(Base):

@@ -39,9 +39,26 @@ def upgrade() -> None:
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
     )
-    op.create_index(op.f("ix_audit_events_actor_id"), "audit_events", ["actor_id"], unique=False)
     op.create_index(
-        op.f("ix_audit_events_entity_type"), "audit_events", ["entity_type"], unique=False
+        op.f("ix_audit_events_actor_id_created_at"),
+        "audit_events",
+        ["actor_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_audit_events_created_at"), "audit_events", ["created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_events_entity_id_created_at"),
+        "audit_events",
+        ["entity_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_audit_events_entity_type_created_at"),
+        "audit_events",
+        ["entity_type", "created_at"],
+        unique=False,
     )
     op.create_table(
         "locations",

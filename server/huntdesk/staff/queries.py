@@ -1,0 +1,79 @@
+from uuid import UUID
+
+from sqlalchemy import JSON, and_, case, exists, func, or_, select
+from sqlalchemy.orm import Session
+
+from huntdesk.errors import NotFoundError
+from huntdesk.models.auth import HAS_CREDENTIALS, Account, LinkToken, LinkType
+from huntdesk.models.base import CURRENT_TIME
+from huntdesk.models.mail import MailStatus, OutboxMail
+from huntdesk.models.staff import StaffLocation, StaffProfile
+from huntdesk.pagination import fetch_page
+from huntdesk.schemas import Page
+from huntdesk.settings import get_settings
+from huntdesk.staff.schemas import (
+    InvitationStatus,
+    OwnProfileResponse,
+    StaffListQuery,
+    StaffResponse,
+)
+
+LOCATION_IDS = func.coalesce(
+    select(func.json_arrayagg(StaffLocation.location_id))
+    .where(StaffLocation.staff_id == StaffProfile.id)
+    .scalar_subquery(),
+    func.json_array(),
+    type_=JSON,
+)
+
+HAS_VALID_INVITATION_LINK = exists().where(
+    LinkToken.account_id == Account.id,
+    LinkToken.type == LinkType.INVITATION,
+    LinkToken.expires_at > CURRENT_TIME,
+)
+INVITATION_STATUS = case(
+    (HAS_CREDENTIALS, InvitationStatus.ACCEPTED.value),
+    (OutboxMail.status == MailStatus.FAILED, InvitationStatus.MAIL_FAILED.value),
+    (OutboxMail.status == MailStatus.PENDING, InvitationStatus.PENDING.value),
+    (HAS_VALID_INVITATION_LINK, InvitationStatus.PENDING.value),
+    else_=InvitationStatus.EXPIRED.value,
+)
+
+SELECT_PROFILES = select(
+    StaffProfile.__table__, Account.email, Account.auth_subject, LOCATION_IDS.label("location_ids")
+).join_from(StaffProfile, Account)
+SELECT_STAFF = SELECT_PROFILES.add_columns(
+    INVITATION_STATUS.label("invitation_status"),
+    case((~HAS_CREDENTIALS, OutboxMail.failure_reason)).label("mail_failure_reason"),
+).outerjoin(
+    OutboxMail, and_(OutboxMail.account_id == Account.id, OutboxMail.type == LinkType.INVITATION)
+)
+
+
+def get_own_profile(session: Session, staff_id: UUID) -> OwnProfileResponse:
+    row = session.execute(SELECT_PROFILES.where(StaffProfile.id == staff_id)).one()
+    return OwnProfileResponse(**row._asdict(), public_url=get_settings().public_url)
+
+
+def get_staff_member(session: Session, staff_id: UUID) -> StaffResponse:
+    row = session.execute(SELECT_STAFF.where(StaffProfile.id == staff_id)).first()
+    if row is None:
+        raise NotFoundError("staff member")
+    return StaffResponse.model_validate(row)
+
+
+def list_staff(session: Session, query: StaffListQuery) -> Page[StaffResponse]:
+    statement = SELECT_STAFF
+    if query.search:
+        statement = statement.where(
+            or_(
+                StaffProfile.name.contains(query.search, autoescape=True),
+                Account.email.contains(query.search.lower(), autoescape=True),
+            )
+        )
+    if query.role:
+        statement = statement.where(StaffProfile.role == query.role)
+    if query.status:
+        statement = statement.where(StaffProfile.status == query.status)
+    sort_keys = (StaffProfile.name, StaffProfile.id)
+    return fetch_page(session, statement, StaffResponse, query, sort_keys=sort_keys)
