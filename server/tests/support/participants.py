@@ -28,8 +28,8 @@ def revoke_completion(staff, completion, reason="Not at the stop"):
     return staff.post(f"/completions/{completion['id']}/revoke", {"reason": reason})
 
 
-def approve_challenge(director, challenge, version=1):
-    body = {"decision": "approved", "version": version}
+def approve_challenge(director, challenge):
+    body = {"decision": "approved", "version": challenge.version}
     return director.post(f"/challenges/{challenge.id}/review", body)
 
 
