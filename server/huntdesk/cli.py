@@ -6,6 +6,7 @@ from typing import Annotated
 import typer
 from pydantic import ValidationError
 
+from huntdesk.analytics import rollup
 from huntdesk.database import begin_transaction
 from huntdesk.error_responses import get_field_message
 from huntdesk.errors import ApiError
@@ -44,3 +45,10 @@ def create_director(
     except ApiError as error:
         sys.exit(error.message)
     typer.echo(f"Created Director {request.name}")
+
+
+@app.command()
+def rebuild_stats() -> None:
+    """Recompute every analytics figure from the sales and play records."""
+    rollup.rebuild_stats()
+    typer.echo("Rebuilt the analytics figures")

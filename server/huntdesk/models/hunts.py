@@ -42,7 +42,7 @@ class Hunt(Versioned, Base):
     name: Mapped[ShortString]
     description: Mapped[LongString]
     starts_at: Mapped[datetime] = mapped_column()
-    ends_at: Mapped[datetime] = mapped_column()
+    ends_at: Mapped[datetime] = mapped_column(index=True)
     capacity: Mapped[int]
     price_cents: Mapped[MinorUnits]
     currency: Mapped[CurrencyCode]

@@ -61,6 +61,68 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "daily_hunt_stats",
+        sa.Column("location_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("hunt_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("visits", sa.Integer(), nullable=False),
+        sa.Column("completions", sa.Integer(), nullable=False),
+        sa.Column("revenue_cents", sa.BigInteger(), nullable=False),
+        sa.Column("finisher_count", sa.Integer(), nullable=False),
+        sa.Column("avg_completion_min", sa.Double(), nullable=True),
+        sa.PrimaryKeyConstraint("location_id", "day", "hunt_id", name=op.f("pk_daily_hunt_stats")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "daily_location_stats",
+        sa.Column("location_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("visits", sa.Integer(), nullable=False),
+        sa.Column("completions", sa.Integer(), nullable=False),
+        sa.Column("revenue_cents", sa.BigInteger(), nullable=False),
+        sa.Column("finisher_count", sa.Integer(), nullable=False),
+        sa.Column("avg_completion_min", sa.Double(), nullable=True),
+        sa.PrimaryKeyConstraint("location_id", "day", name=op.f("pk_daily_location_stats")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "daily_stop_stats",
+        sa.Column("location_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("stop_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("completions", sa.Integer(), nullable=False),
+        sa.Column("completed_participant_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("location_id", "day", "stop_id", name=op.f("pk_daily_stop_stats")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "error_counters",
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("error_type", sa.String(length=64), nullable=False),
+        sa.Column("stack_digest", sa.String(length=64), nullable=False),
+        sa.Column("stack", sa.Text(), nullable=False),
+        sa.Column("app_version", sa.String(length=16), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", "other", name="appplatform", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("event_count", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint(
+            "day",
+            "error_type",
+            "stack_digest",
+            "app_version",
+            "platform",
+            name=op.f("pk_error_counters"),
+        ),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
         "locations",
         sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
         sa.Column(
@@ -75,6 +137,67 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
     )
     op.create_table(
+        "period_location_stats",
+        sa.Column("period_days", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("location_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("timezone", sa.String(length=64), nullable=False),
+        sa.Column("daily_completions", sa.JSON(), nullable=False),
+        sa.Column("visits", sa.Integer(), nullable=False),
+        sa.Column("completions", sa.Integer(), nullable=False),
+        sa.Column("revenue_cents", sa.BigInteger(), nullable=False),
+        sa.Column("finisher_count", sa.Integer(), nullable=False),
+        sa.Column("avg_completion_min", sa.Double(), nullable=True),
+        sa.PrimaryKeyConstraint(
+            "period_days", "location_id", name=op.f("pk_period_location_stats")
+        ),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "period_top_stops",
+        sa.Column("period_days", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("location_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("stop_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("completions", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint(
+            "period_days", "location_id", "stop_id", name=op.f("pk_period_top_stops")
+        ),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_period_top_stops_period_days_completions_stop_id"),
+        "period_top_stops",
+        ["period_days", "completions", "stop_id"],
+        unique=False,
+    )
+    op.create_table(
+        "rollup_watermarks",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("processed_until", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_rollup_watermarks")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "screen_view_counters",
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("screen_name", sa.String(length=40), nullable=False),
+        sa.Column("app_version", sa.String(length=16), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", "other", name="appplatform", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("event_count", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint(
+            "day", "screen_name", "app_version", "platform", name=op.f("pk_screen_view_counters")
+        ),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
         "used_sso_tokens",
         sa.Column("jti_hash", sa.String(length=64), nullable=False),
         sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
@@ -84,22 +207,6 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_used_sso_tokens_expires_at"), "used_sso_tokens", ["expires_at"], unique=False
-    )
-    op.create_table(
-        "daily_location_stats",
-        sa.Column("location_id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("day", sa.Date(), nullable=False),
-        sa.Column("visits", sa.Integer(), nullable=False),
-        sa.Column("completions", sa.Integer(), nullable=False),
-        sa.Column("revenue_cents", sa.BigInteger(), nullable=False),
-        sa.Column("finisher_count", sa.Integer(), nullable=False),
-        sa.Column("avg_completion_min", sa.Double(), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["location_id"], ["locations.id"], name=op.f("fk_daily_location_stats_location_id")
-        ),
-        sa.PrimaryKeyConstraint("location_id", "day", name=op.f("pk_daily_location_stats")),
-        mysql_charset="utf8mb4",
-        mysql_collate="utf8mb4_bin",
     )
     op.create_table(
         "link_tokens",
@@ -256,6 +363,7 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
     )
     op.create_index(op.f("ix_hunts_created_by"), "hunts", ["created_by"], unique=False)
+    op.create_index(op.f("ix_hunts_ends_at"), "hunts", ["ends_at"], unique=False)
     op.create_index(op.f("ix_hunts_location_id"), "hunts", ["location_id"], unique=False)
     op.create_index(op.f("ix_hunts_source_hunt_id"), "hunts", ["source_hunt_id"], unique=False)
     op.create_table(
@@ -754,8 +862,15 @@ def downgrade() -> None:
     op.drop_table("sign_ins")
     op.drop_table("outbox_mail")
     op.drop_table("link_tokens")
-    op.drop_table("daily_location_stats")
     op.drop_table("used_sso_tokens")
+    op.drop_table("screen_view_counters")
+    op.drop_table("rollup_watermarks")
+    op.drop_table("period_top_stops")
+    op.drop_table("period_location_stats")
     op.drop_table("locations")
+    op.drop_table("error_counters")
+    op.drop_table("daily_stop_stats")
+    op.drop_table("daily_location_stats")
+    op.drop_table("daily_hunt_stats")
     op.drop_table("audit_events")
     op.drop_table("accounts")
