@@ -18,24 +18,31 @@ from huntdesk.redis_client import REDIS_TIMEOUT_SECONDS, get_key_prefix
 from huntdesk.settings import get_settings
 
 
-def build_configuration() -> dict[str, object]:
-    """Short timeouts and no publish retry keep a request from waiting for Redis."""
-    return {
-        "broker_url": get_settings().redis_url,
-        "broker_transport_options": {
+class CeleryConfiguration:
+    """The properties defer `get_settings`, so importing a task needs no environment variables."""
+
+    broker_connection_retry_on_startup = True
+    broker_connection_max_retries = None
+    task_publish_retry = False
+    task_ignore_result = True
+    # The default scheduler writes a state file to the working directory.
+    beat_scheduler = "celery.beat:Scheduler"
+    worker_cancel_long_running_tasks_on_connection_loss = True
+    worker_redirect_stdouts = False
+
+    @property
+    def broker_url(self) -> str:
+        return get_settings().redis_url
+
+    @property
+    def broker_transport_options(self) -> dict[str, object]:
+        """Short timeouts and no retries keep a request from waiting for Redis."""
+        return {
             "global_keyprefix": get_key_prefix(),
             "socket_timeout": REDIS_TIMEOUT_SECONDS,
             "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
             "max_retries": 0,
-        },
-        "broker_connection_retry_on_startup": True,
-        "broker_connection_max_retries": None,
-        "task_publish_retry": False,
-        "task_ignore_result": True,
-        # The default scheduler writes a state file to the working directory.
-        "beat_scheduler": "celery.beat:Scheduler",
-        "worker_redirect_stdouts": False,
-    }
+        }
 
 
 def log_task_failure(exception: BaseException, **_signal_arguments: object) -> None:
@@ -47,8 +54,9 @@ configure_logging()
 logging.getLogger("celery.app.trace").disabled = True
 task_failure.connect(log_task_failure)
 
-app = Celery("huntdesk")
-app.add_defaults(build_configuration)
+app = Celery("huntdesk", config_source=CeleryConfiguration())
+# Celery would otherwise initialize on first use, which is not safe across request threads.
+app.finalize()
 # Each domain's tasks.py declares its own tasks and their schedule.
 app.autodiscover_tasks(
     [f"huntdesk.{module.name}" for module in iter_modules(huntdesk.__path__) if module.ispkg]
@@ -58,15 +66,12 @@ app.autodiscover_tasks(
 def schedule_task(
     schedule: float | crontab,
 ) -> Callable[[Callable[[], None]], "Task[[], None]"]:
-    """Declare a periodic task. A numeric `schedule` is an interval in seconds.
-
-    Reads no settings, so the OpenAPI export and the command line can import the task's module.
-    """
+    """Declare a periodic task. A numeric `schedule` is an interval in seconds."""
 
     def register_task(function: Callable[[], None]) -> "Task[[], None]":
-        name = f"{function.__module__}.{function.__name__}"
-        app.add_periodic_task(schedule, Signature(name), name=name)
-        return app.task(name=name)(function)
+        task = app.task(function)
+        app.add_periodic_task(schedule, task.s(), name=task.name)
+        return task
 
     return register_task
 

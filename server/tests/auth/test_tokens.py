@@ -4,7 +4,7 @@ from secrets import token_hex
 import jwt
 import pytest
 
-from huntdesk.auth import tasks
+from huntdesk.auth.tasks import delete_expired_tokens
 from huntdesk.auth.tokens import TokenType, decode_token, encode_token
 from huntdesk.clock import get_current_time
 from huntdesk.models.auth import LinkToken, SignIn, UsedSsoToken
@@ -106,6 +106,6 @@ def test_cleanup_deletes_only_expired_rows(clock, operator, model, elapsed_days,
     save_record(UsedSsoToken(jti_hash="hash", expires_at=get_current_time() + timedelta(days=2)))
     clock.shift(timedelta(days=elapsed_days))
 
-    tasks.delete_expired_tokens()
+    delete_expired_tokens()
 
     assert len(list_records(model)) == expected_count

@@ -1,16 +1,16 @@
 """Runs the API, the Celery worker and a Redis of their own as processes."""
 
 import sys
-from contextlib import contextmanager
 
 import httpx2
 import pytest
 
-from dev.processes import find_free_port, is_port_open, run_api_process, run_process, wait_until
+from dev.processes import find_free_port, run_api_process, run_process, wait_until
 from huntdesk.worker import app
 from tests.support.accounts import EMAIL, get_invitation_status, invite_staff, receive_mail
 from tests.support.clients import StaffClient
 from tests.support.factories import create_staff
+from tests.support.redis_server import run_redis
 
 WORKER_ARGUMENTS = ["-m", "celery", "-A", "huntdesk.worker", "worker", "--beat", "--concurrency=1"]
 
@@ -35,13 +35,6 @@ def director(process_environment):
         httpx2.Client(base_url=api_url, timeout=30) as client,
     ):
         yield StaffClient(client, create_staff("director"))
-
-
-@contextmanager
-def run_redis(port):
-    with run_process(["redis-server", "--bind", "127.0.0.1", "--port", str(port), "--save", ""]):
-        wait_until(lambda: is_port_open(port))
-        yield
 
 
 @pytest.fixture
