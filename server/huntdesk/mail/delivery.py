@@ -77,15 +77,16 @@ def record_result(mail: OutboxMail, error: DeliveryError | None) -> None:
 def deliver_due_mail() -> None:
     """Stop at a temporary failure, so an unresponsive server costs one timeout per call."""
     while attempt := claim_due_mail():
-        message = build_message(attempt.mail.type, attempt.recipient, attempt.name, attempt.link)
+        mail = attempt.mail
         try:
+            message = build_message(mail.type, attempt.recipient, attempt.name, attempt.link)
             send_message(message, attempt.recipient)
         except DeliveryError as error:
             cause = type(error.__cause__).__name__
-            logger.warning("mail_failed", mail_id=str(attempt.mail.id), exception_type=cause)
-            record_result(attempt.mail, error)
+            logger.warning("mail_failed", mail_id=str(mail.id), exception_type=cause)
+            record_result(mail, error)
             if not error.is_permanent:
                 return
         else:
-            logger.info("mail_sent", mail_id=str(attempt.mail.id))
-            record_result(attempt.mail, error=None)
+            logger.info("mail_sent", mail_id=str(mail.id))
+            record_result(mail, error=None)

@@ -6,6 +6,7 @@ from email.utils import format_datetime, make_msgid
 from urllib.parse import urlsplit
 
 from huntdesk.clock import get_current_time
+from huntdesk.mail.smtp import DeliveryError
 from huntdesk.models.auth import LinkType
 from huntdesk.settings import get_settings
 from huntdesk.templating import render_template
@@ -53,7 +54,10 @@ def build_message(link_type: LinkType, recipient: str, name: str, link: str) -> 
     context = {"content": content, "name": name, "link": link}
     message = EmailMessage()
     message["From"] = settings.mail_from
-    message["To"] = recipient
+    try:
+        message["To"] = recipient
+    except (IndexError, ValueError) as error:
+        raise DeliveryError("This isn't a valid email address", is_permanent=True) from error
     message["Subject"] = content.subject
     message["Date"] = format_datetime(get_current_time())
     message["Message-ID"] = make_msgid(domain=urlsplit(settings.public_url).hostname)

@@ -4,8 +4,8 @@ import pytest
 
 from dev.mail_sink import MailSink
 from huntdesk.clock import get_current_time
-from huntdesk.mail import tasks
 from huntdesk.mail.delivery import CLAIM_TIMEOUT, claim_due_mail, deliver_due_mail
+from huntdesk.mail.tasks import delete_expired_mail
 from huntdesk.models.mail import OutboxMail
 from tests.support.accounts import (
     EMAIL,
@@ -99,6 +99,14 @@ def test_rejected_address_does_not_block_later_mail(clock, director):
     assert mail.recipient == "other@example.com"
 
 
+def test_address_that_is_invalid_in_a_header_fails(director):
+    staff_id = invite_staff(director, email="=?utf-8?q?a=0ab?=@example.com").json()["id"]
+
+    deliver_mail()
+
+    assert get_invitation_status(director, staff_id) == "mail_failed"
+
+
 def test_rejection_is_logged_without_the_email(capsys):
     deliver_mail(sink=RejectingSink(f"550 {EMAIL} is unknown"))
 
@@ -136,6 +144,6 @@ def test_concurrent_workers_send_each_mail_once(director):
 def test_cleanup_deletes_mail_after_30_days(clock, elapsed_days, expected_count):
     clock.shift(timedelta(days=elapsed_days))
 
-    tasks.delete_expired_mail()
+    delete_expired_mail()
 
     assert len(list_records(OutboxMail)) == expected_count
