@@ -1,9 +1,7 @@
-from datetime import datetime, time, timedelta
-from zoneinfo import ZoneInfo
-
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from huntdesk.analytics.date_ranges import DateRange
 from huntdesk.audit.schemas import AuditEventListQuery, AuditEventResponse
 from huntdesk.models.audit import AuditEvent
 from huntdesk.models.staff import StaffProfile
@@ -15,20 +13,17 @@ SELECT_AUDIT_EVENTS = select(AuditEvent.__table__, ACTOR_NAME.label("actor_name"
 
 
 def list_audit_events(session: Session, query: AuditEventListQuery) -> Page[AuditEventResponse]:
-    statement = SELECT_AUDIT_EVENTS
+    date_range = DateRange(query.start_date, query.end_date)
+    start_time, end_time = date_range.get_time_bounds(query.timezone)
+    statement = SELECT_AUDIT_EVENTS.where(
+        AuditEvent.created_at >= start_time, AuditEvent.created_at < end_time
+    )
     if query.entity_type:
         statement = statement.where(AuditEvent.entity_type == query.entity_type)
     if query.entity_id:
         statement = statement.where(AuditEvent.entity_id == query.entity_id)
     if query.actor_id:
         statement = statement.where(AuditEvent.actor_id == query.actor_id)
-    midnight = time(tzinfo=ZoneInfo(query.timezone))
-    if query.start_date:
-        start_time = datetime.combine(query.start_date, midnight)
-        statement = statement.where(AuditEvent.created_at >= start_time)
-    if query.end_date:
-        end_time = datetime.combine(query.end_date + timedelta(days=1), midnight)
-        statement = statement.where(AuditEvent.created_at < end_time)
     sort_keys = (AuditEvent.created_at, AuditEvent.id)
     return fetch_page(
         session, statement, AuditEventResponse, query, sort_keys=sort_keys, is_descending=True

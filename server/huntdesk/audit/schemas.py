@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from huntdesk.analytics.date_ranges import ALL_DATES
 from huntdesk.fields import OptionalShortText, override_message
 from huntdesk.locations.schemas import Timezone
 from huntdesk.pagination import PageQuery
@@ -11,7 +12,7 @@ from huntdesk.schemas import ResponseSchema
 
 Day = Annotated[
     date,
-    Field(ge=date(1970, 1, 1), le=date(2999, 12, 31)),
+    Field(ge=ALL_DATES.start_date, le=ALL_DATES.end_date),
     override_message("Enter a date from 1970 to 2999, such as 2027-03-13"),
 ]
 
@@ -21,8 +22,8 @@ class AuditEventListQuery(PageQuery):
     entity_id: UUID | None = None
     actor_id: UUID | None = None
     # Inclusive calendar days in `timezone`.
-    start_date: Day | None = None
-    end_date: Day | None = None
+    start_date: Day = ALL_DATES.start_date
+    end_date: Day = ALL_DATES.end_date
     timezone: Timezone = "UTC"
 
 

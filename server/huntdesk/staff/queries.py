@@ -26,6 +26,11 @@ LOCATION_IDS = func.coalesce(
     type_=JSON,
 )
 
+IS_INVITATION_MAIL = and_(
+    OutboxMail.account_id == Account.id, OutboxMail.type == LinkType.INVITATION
+)
+MAIL_STATUS = select(OutboxMail.status).where(IS_INVITATION_MAIL).scalar_subquery()
+MAIL_FAILURE_REASON = select(OutboxMail.failure_reason).where(IS_INVITATION_MAIL).scalar_subquery()
 HAS_VALID_INVITATION_LINK = exists().where(
     LinkToken.account_id == Account.id,
     LinkToken.type == LinkType.INVITATION,
@@ -33,8 +38,8 @@ HAS_VALID_INVITATION_LINK = exists().where(
 )
 INVITATION_STATUS = case(
     (HAS_CREDENTIALS, InvitationStatus.ACCEPTED.value),
-    (OutboxMail.status == MailStatus.FAILED, InvitationStatus.MAIL_FAILED.value),
-    (OutboxMail.status == MailStatus.PENDING, InvitationStatus.PENDING.value),
+    (MAIL_STATUS == MailStatus.FAILED, InvitationStatus.MAIL_FAILED.value),
+    (MAIL_STATUS == MailStatus.PENDING, InvitationStatus.PENDING.value),
     (HAS_VALID_INVITATION_LINK, InvitationStatus.PENDING.value),
     else_=InvitationStatus.EXPIRED.value,
 )
@@ -44,9 +49,7 @@ SELECT_PROFILES = select(
 ).join_from(StaffProfile, Account)
 SELECT_STAFF = SELECT_PROFILES.add_columns(
     INVITATION_STATUS.label("invitation_status"),
-    case((~HAS_CREDENTIALS, OutboxMail.failure_reason)).label("mail_failure_reason"),
-).outerjoin(
-    OutboxMail, and_(OutboxMail.account_id == Account.id, OutboxMail.type == LinkType.INVITATION)
+    case((~HAS_CREDENTIALS, MAIL_FAILURE_REASON)).label("mail_failure_reason"),
 )
 
 
@@ -63,7 +66,8 @@ def get_staff_member(session: Session, staff_id: UUID) -> StaffResponse:
 
 
 def list_staff(session: Session, query: StaffListQuery) -> Page[StaffResponse]:
-    statement = SELECT_STAFF
+    # Starting the join at the profiles lets MySQL evaluate the subqueries for one page only.
+    statement = SELECT_STAFF.prefix_with("STRAIGHT_JOIN")
     if query.search:
         statement = statement.where(
             or_(

@@ -42,7 +42,7 @@ def get_profile(session: Session, staff_id: UUID) -> StaffProfile:
     return profile
 
 
-def lock_unassigned_account(session: Session, email: str) -> Account:
+def lock_account_without_profile(session: Session, email: str) -> Account:
     """Return the account of `email`, created if missing. Raise email_taken if it has a profile."""
     # The upsert locks the row in both cases, which serializes concurrent requests for `email`.
     session.execute(insert(Account).values(email=email).on_duplicate_key_update(email=email))
@@ -79,7 +79,7 @@ def replace_locations(
 
 
 def create_director(session: Session, request: CreateDirectorRequest) -> None:
-    account = lock_unassigned_account(session, request.email)
+    account = lock_account_without_profile(session, request.email)
     account.password_hash = hash_password(request.password)
     profile = create_profile(session, account, request.name, StaffRole.DIRECTOR)
     details = {"role": profile.role}
@@ -89,7 +89,7 @@ def create_director(session: Session, request: CreateDirectorRequest) -> None:
 def invite_staff_member(
     session: Session, director: AuthenticatedStaff, request: InviteStaffRequest
 ) -> StaffResponse:
-    account = lock_unassigned_account(session, request.email)
+    account = lock_account_without_profile(session, request.email)
     profile = create_profile(session, account, request.name, request.role)
     location_details = replace_locations(session, profile.id, set(request.location_ids))
     queue_mail(session, account, LinkType.INVITATION)
