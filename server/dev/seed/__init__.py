@@ -5,7 +5,9 @@ from sqlalchemy.orm import Session
 
 from dev.seed.company import add_hunt, add_location, add_staff
 from dev.seed.context import SeedContext
+from dev.seed.photos import write_photo_files
 from dev.seed.sales import add_sales_and_play
+from huntdesk.analytics.rollup import rebuild_stats
 from huntdesk.database import begin_transaction
 from huntdesk.models.auth import Account
 from huntdesk.models.base import Base
@@ -31,9 +33,11 @@ def insert_records(session: Session, records: list[Base]) -> None:
 
 
 def seed_database() -> bool:
-    """Seed the database at DATABASE_URL unless it has an account. Return whether it was seeded."""
+    """Seed DATABASE_URL and MEDIA_DIRECTORY, or return False if the database has an account."""
     with begin_transaction() as session:
         if session.scalar(select(Account.id).limit(1)):
             return False
+        write_photo_files()
         insert_records(session, build_records())
+    rebuild_stats()
     return True

@@ -7,6 +7,7 @@ from dev.logins import DEV_EMAILS, DEV_PASSWORD
 from dev.seed.content import HuntContent, LocationContent, RouteContent
 from dev.seed.context import SeedContext, SeededHunt, build_local_time
 from huntdesk.auth.passwords import hash_password
+from huntdesk.hunts.live_time import is_interrupted
 from huntdesk.models.auth import Account
 from huntdesk.models.challenges import Challenge, ChallengeStatus
 from huntdesk.models.hunts import READ_ONLY_STATUSES, ConciergeAssignment, Hunt
@@ -17,6 +18,7 @@ from huntdesk.models.stops import Stop
 OPENING_HOUR = 9
 CLOSING_HOUR = 21
 COMPANY_AGE = timedelta(days=120)
+INTERRUPTION_AGE = timedelta(minutes=40)
 HUNT_PREPARATION_TIME = timedelta(days=2)
 
 
@@ -103,6 +105,8 @@ def add_hunt(
         updated_at=min(starts_at, context.current_time) - HUNT_PREPARATION_TIME,
         **content.model_dump(include={"name", "capacity", "price_cents", "suspension_reason"}),
     )
+    if is_interrupted(hunt):
+        hunt.interrupted_at = context.current_time - INTERRUPTION_AGE
     context.add_record(hunt)
     concierge_ids = [staff_ids[key] for key in content.concierges]
     for staff_id in concierge_ids:

@@ -3,7 +3,9 @@
 from datetime import datetime
 
 from dev.seed.context import SeedContext, SeededHunt
+from dev.seed.photos import PHOTO_FILE_NAMES
 from huntdesk.models.challenges import Challenge
+from huntdesk.models.hunts import Hunt
 from huntdesk.models.participants import Completion, Participant
 from huntdesk.models.sales import UnlockCode, UnlockCodeStatus
 
@@ -13,9 +15,14 @@ DROPOUT_PROBABILITIES = {0: 0.02, 2: 0.15}
 DEFAULT_DROPOUT_PROBABILITY = 0.05
 
 
+def get_play_end_time(context: SeedContext, hunt: Hunt) -> datetime:
+    return min(hunt.ends_at, hunt.interrupted_at or context.current_time)
+
+
 def add_completion(
     context: SeedContext, participant: Participant, challenge: Challenge, completed_at: datetime
 ) -> None:
+    file_names = PHOTO_FILE_NAMES.get(challenge.type)
     context.add_record(
         Completion(
             id=context.generate_id(),
@@ -24,6 +31,7 @@ def add_completion(
             hunt_id=participant.hunt_id,
             stop_id=challenge.stop_id,
             xp_awarded=challenge.xp,
+            media_file_name=context.random.choice(file_names) if file_names else None,
             completed_at=completed_at,
         )
     )
@@ -32,14 +40,14 @@ def add_completion(
 
 
 def add_completions(context: SeedContext, seeded: SeededHunt, participant: Participant) -> None:
-    """Play the stops in order, until the participant drops out or reaches the current time."""
+    """Play the stops in order, until a dropout, the start of a pause or the current time."""
     completed_at = participant.joined_at
     for index, challenges in enumerate(seeded.challenges_by_stop):
         if context.sample_boolean(DROPOUT_PROBABILITIES.get(index, DEFAULT_DROPOUT_PROBABILITY)):
             return
         for challenge in challenges:
             completed_at += context.sample_duration(2, 6)
-            if completed_at > context.current_time:
+            if completed_at > get_play_end_time(context, seeded.hunt):
                 return
             add_completion(context, participant, challenge, completed_at)
         participant.completed_stop_count += 1

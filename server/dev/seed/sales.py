@@ -5,9 +5,9 @@ from datetime import datetime, timedelta
 
 from dev.seed.company import OPENING_HOUR
 from dev.seed.context import SeedContext, SeededHunt, build_local_time
-from dev.seed.play import add_group_play
+from dev.seed.play import add_group_play, get_play_end_time
+from huntdesk.analytics.date_ranges import DateRange
 from huntdesk.clock import get_local_day
-from huntdesk.models.hunts import HuntStatus
 from huntdesk.models.sales import (
     PaymentMethod,
     Refund,
@@ -16,8 +16,8 @@ from huntdesk.models.sales import (
     UnlockCode,
     UnlockCodeStatus,
 )
+from huntdesk.sales.unlock_codes import CODE_ALPHABET, CODE_LENGTH
 
-CODE_ALPHABET = "ABCDEFGHJKLMNPQRSTUVWXYZ23456789"
 # Monday to Sunday, relative to the location's weekday_sale_count.
 DEMAND_BY_WEEKDAY = (0.7, 0.7, 0.8, 1.0, 1.3, 2.4, 2.0)
 QUANTITY_DISTRIBUTION = (1, 1, 2, 2, 2, 2, 3, 3, 4)
@@ -25,30 +25,26 @@ DAILY_SELLING_MINUTES = 8 * 60
 CARD_PROBABILITY = 0.65
 REFUND_PROBABILITY = 0.04
 # These sales put players in mid-play in a Live hunt at any hour of the day.
-RECENT_SALE_AGES = [timedelta(minutes=minutes) for minutes in (70, 55, 40, 25)]
-PAUSE_DURATION = timedelta(hours=5)
+LAST_SALE_AGES_MINUTES = (70, 55, 40, 25)
 
 
 def generate_daily_sale_times(context: SeedContext, seeded: SeededHunt) -> Iterator[datetime]:
     timezone = seeded.location.timezone
-    day = get_local_day(seeded.hunt.starts_at, timezone)
-    while day <= get_local_day(min(seeded.hunt.ends_at, context.current_time), timezone):
+    start_date = get_local_day(seeded.hunt.starts_at, timezone)
+    for day in DateRange(start_date, get_local_day(seeded.hunt.ends_at, timezone)):
         mean_count = seeded.location.weekday_sale_count * DEMAND_BY_WEEKDAY[day.weekday()]
         opens_at = build_local_time(day, OPENING_HOUR, timezone)
         for _ in range(round(mean_count * context.random.uniform(0.6, 1.4))):
             yield opens_at + context.sample_duration(0, DAILY_SELLING_MINUTES)
-        day += timedelta(days=1)
 
 
 def list_sale_times(context: SeedContext, seeded: SeededHunt) -> list[datetime]:
     if seeded.hunt.starts_at > context.current_time:
         return []
-    is_live = seeded.hunt.stored_status == HuntStatus.PUBLISHED
-    cutoff_time = context.current_time - (max(RECENT_SALE_AGES) if is_live else PAUSE_DURATION)
-    sale_times = [time for time in generate_daily_sale_times(context, seeded) if time < cutoff_time]
-    if is_live:
-        sale_times += [context.current_time - age for age in RECENT_SALE_AGES]
-    return sale_times
+    end_time = get_play_end_time(context, seeded.hunt)
+    last_times = [end_time - timedelta(minutes=minutes) for minutes in LAST_SALE_AGES_MINUTES]
+    daily_times = generate_daily_sale_times(context, seeded)
+    return [time for time in daily_times if time < last_times[0]] + last_times
 
 
 def add_sale(context: SeedContext, seeded: SeededHunt, sold_at: datetime) -> Sale:
@@ -86,7 +82,7 @@ def add_unlock_code(context: SeedContext, sale: Sale) -> UnlockCode:
             id=context.generate_id(),
             sale_id=sale.id,
             hunt_id=sale.hunt_id,
-            code="".join(context.random.choices(CODE_ALPHABET, k=8)),
+            code="".join(context.random.choices(CODE_ALPHABET, k=CODE_LENGTH)),
             status=UnlockCodeStatus.ISSUED,
         )
     )
