@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Label, and_, func
+from sqlalchemy import ColumnElement, Label, and_, bindparam, func
 
 from huntdesk.analytics.date_ranges import DateRange
 from huntdesk.models.analytics import DailyHuntStat, DailyLocationStat, DailyStopStat, FigureColumns
@@ -12,10 +12,16 @@ from huntdesk.money import build_integer_sum
 DailyModel = type[DailyLocationStat | DailyHuntStat | DailyStopStat]
 
 
-def build_daily_condition(
-    model: DailyModel, location_id: UUID, date_range: DateRange
-) -> ColumnElement[bool]:
-    return and_(model.location_id == location_id, date_range.build_condition(model.day))
+def build_range_condition(model: DailyModel) -> ColumnElement[bool]:
+    """Match one location's rows in a date range, given by `build_range_parameters`."""
+    return and_(
+        model.location_id == bindparam("range_location_id"),
+        model.day.between(bindparam("start_date"), bindparam("end_date")),
+    )
+
+
+def build_range_parameters(location_id: UUID, date_range: DateRange) -> dict[str, object]:
+    return {"range_location_id": location_id, **vars(date_range)}
 
 
 def build_figure_aggregates(model: type[FigureColumns]) -> list[Label[Any]]:

@@ -9,16 +9,26 @@ from sqlalchemy.dialects.mysql import limit
 from sqlalchemy.orm import Session
 
 from huntdesk.analytics.activity import Activity, FigureTotals, StopTotals, count_activity
-from huntdesk.analytics.aggregates import DailyModel, build_daily_condition, build_figure_aggregates
+from huntdesk.analytics.aggregates import (
+    DailyModel,
+    build_figure_aggregates,
+    build_range_condition,
+    build_range_parameters,
+)
 from huntdesk.analytics.date_ranges import DateRange
 from huntdesk.models.analytics import DailyHuntStat, DailyLocationStat, DailyStopStat
 from huntdesk.models.locations import Location
 
 DELETE_BATCH_SIZE = 10_000
 
-SELECT_DAILY_LOCATION_TOTALS = select(
-    DailyHuntStat.location_id, DailyHuntStat.day, *build_figure_aggregates(DailyHuntStat)
-).group_by(DailyHuntStat.location_id, DailyHuntStat.day)
+SELECT_DAILY_TOTALS = (
+    select(DailyHuntStat.location_id, DailyHuntStat.day, *build_figure_aggregates(DailyHuntStat))
+    .where(build_range_condition(DailyHuntStat))
+    .group_by(DailyHuntStat.location_id, DailyHuntStat.day)
+)
+INSERT_DAILY_LOCATION_STATS = insert(DailyLocationStat).from_select(
+    SELECT_DAILY_TOTALS.selected_columns.keys(), SELECT_DAILY_TOTALS
+)
 
 
 def insert_totals(
@@ -39,14 +49,11 @@ def insert_totals(
 
 def recompute_daily_stats(session: Session, location: Location, date_range: DateRange) -> None:
     activity = count_activity(session, location, date_range)
+    parameters = build_range_parameters(location.id, date_range)
     for model in (DailyHuntStat, DailyStopStat, DailyLocationStat):
-        condition = build_daily_condition(model, location.id, date_range)
-        statement = delete(model).where(condition).ext(limit(DELETE_BATCH_SIZE))
-        while session.connection().execute(statement).rowcount == DELETE_BATCH_SIZE:
+        statement = delete(model).where(build_range_condition(model)).ext(limit(DELETE_BATCH_SIZE))
+        while session.connection().execute(statement, parameters).rowcount == DELETE_BATCH_SIZE:
             continue
     insert_totals(session, activity, DailyHuntStat, "hunt_id", activity.hunts)
     insert_totals(session, activity, DailyStopStat, "stop_id", activity.stops)
-    totals = SELECT_DAILY_LOCATION_TOTALS.where(
-        build_daily_condition(DailyHuntStat, location.id, date_range)
-    )
-    session.execute(insert(DailyLocationStat).from_select(totals.selected_columns.keys(), totals))
+    session.connection().execute(INSERT_DAILY_LOCATION_STATS, parameters)

@@ -1,92 +1,91 @@
 """Builds one location's analytics from the daily tables."""
 
-from collections import defaultdict
-from dataclasses import asdict
+from itertools import chain
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import JSON, func, select
 from sqlalchemy.orm import Session
 
 from huntdesk.analytics.activity import FigureTotals
-from huntdesk.analytics.aggregates import build_daily_condition, build_figure_aggregates
+from huntdesk.analytics.aggregates import (
+    build_figure_aggregates,
+    build_range_condition,
+    build_range_parameters,
+)
 from huntdesk.analytics.dashboard import list_top_stops
 from huntdesk.analytics.date_ranges import ONE_DAY, DateRange, build_current_period, build_period
-from huntdesk.analytics.period_stats import SELECT_LOCATION_TOTALS
+from huntdesk.analytics.period_stats import SELECT_DAILY_FIGURES, SELECT_LOCATION_TOTALS
 from huntdesk.analytics.rollup import get_watermark
 from huntdesk.analytics.schemas import (
     DailyFigures,
-    FunnelStop,
     HuntFigures,
     LocationAnalyticsResponse,
     PeriodFigures,
 )
 from huntdesk.errors import NotFoundError
-from huntdesk.models.analytics import DailyHuntStat, DailyLocationStat, DailyStopStat, PeriodTopStop
+from huntdesk.models.analytics import DailyHuntStat, DailyStopStat, PeriodTopStop
 from huntdesk.models.hunts import Hunt
 from huntdesk.models.locations import Location
 from huntdesk.models.stops import Stop
 from huntdesk.money import build_integer_sum
 
-EMPTY_FIGURES = asdict(FigureTotals())
+EMPTY_FIGURES = vars(FigureTotals())
 
-SELECT_HUNT_TOTALS = select(
-    DailyHuntStat.hunt_id, *build_figure_aggregates(DailyHuntStat)
-).group_by(DailyHuntStat.hunt_id)
-
-SELECT_FUNNEL_TOTALS = select(
-    DailyStopStat.stop_id,
-    build_integer_sum(DailyStopStat.completed_participant_count).label("participant_count"),
-).group_by(DailyStopStat.stop_id)
+HUNT_TOTALS = (
+    select(DailyHuntStat.hunt_id, *build_figure_aggregates(DailyHuntStat))
+    .where(build_range_condition(DailyHuntStat))
+    .group_by(DailyHuntStat.hunt_id)
+    .subquery()
+)
+STOP_TOTALS = (
+    select(
+        DailyStopStat.stop_id,
+        build_integer_sum(DailyStopStat.completed_participant_count).label("participant_count"),
+    )
+    .where(build_range_condition(DailyStopStat), DailyStopStat.completed_participant_count > 0)
+    .group_by(DailyStopStat.stop_id)
+    .subquery()
+)
+FUNNEL_STOP_FIELDS = {
+    "stop_id": Stop.id,
+    "order": Stop.order,
+    "title": Stop.title,
+    "completed_participant_count": func.coalesce(STOP_TOTALS.c.participant_count, 0),
+}
+FUNNEL_STOP_OBJECT = func.json_object(*chain.from_iterable(FUNNEL_STOP_FIELDS.items()))
+# One JSON array for each hunt, because the driver decodes it much faster than a row for each stop.
+FUNNEL = (
+    select(func.coalesce(func.json_arrayagg(FUNNEL_STOP_OBJECT), func.json_array(), type_=JSON))
+    .outerjoin_from(Stop, STOP_TOTALS, STOP_TOTALS.c.stop_id == Stop.id)
+    .where(Stop.hunt_id == Hunt.id)
+    .label("funnel")
+)
+SELECT_HUNT_FIGURES = (
+    select(HUNT_TOTALS, Hunt.name.label("hunt_name"), Hunt.status, Hunt.starts_at, Hunt.ends_at)
+    .add_columns(FUNNEL)
+    .join_from(HUNT_TOTALS, Hunt, Hunt.id == HUNT_TOTALS.c.hunt_id)
+)
 
 
 def get_period_figures(session: Session, location_id: UUID, period: DateRange) -> PeriodFigures:
-    condition = build_daily_condition(DailyLocationStat, location_id, period)
-    totals = session.execute(SELECT_LOCATION_TOTALS.where(condition)).one()
-    return PeriodFigures(**asdict(period), **totals._asdict())
+    totals = session.execute(SELECT_LOCATION_TOTALS, build_range_parameters(location_id, period))
+    return PeriodFigures(**vars(period), **totals.one()._asdict())
 
 
 def list_daily_figures(
     session: Session, location_id: UUID, period: DateRange
 ) -> list[DailyFigures]:
-    condition = build_daily_condition(DailyLocationStat, location_id, period)
-    rows = session.execute(select(DailyLocationStat.__table__).where(condition))
-    figures_by_day = {row.day: row._asdict() for row in rows}
-    return [
-        DailyFigures.model_validate(figures_by_day.get(day, EMPTY_FIGURES | {"day": day}))
-        for day in period
-    ]
-
-
-def load_funnels(
-    session: Session, location_id: UUID, period: DateRange, hunt_ids: list[UUID]
-) -> dict[UUID, list[FunnelStop]]:
-    condition = build_daily_condition(DailyStopStat, location_id, period)
-    totals = SELECT_FUNNEL_TOTALS.where(condition).subquery()
-    participant_count = func.coalesce(totals.c.participant_count, 0)
-    statement = (
-        select(Stop.hunt_id, Stop.id.label("stop_id"), Stop.order, Stop.title)
-        .add_columns(participant_count.label("completed_participant_count"))
-        .outerjoin(totals, totals.c.stop_id == Stop.id)
-        .where(Stop.hunt_id.in_(hunt_ids))
-        .order_by(Stop.order)
-    )
-    funnels: dict[UUID, list[FunnelStop]] = defaultdict(list)
-    for row in session.execute(statement):
-        funnels[row.hunt_id].append(FunnelStop.model_validate(row._asdict()))
-    return funnels
+    rows = session.execute(SELECT_DAILY_FIGURES, build_range_parameters(location_id, period))
+    figures_by_day = {row.day: DailyFigures(**row._asdict()) for row in rows}
+    return [figures_by_day.get(day) or DailyFigures(day=day, **EMPTY_FIGURES) for day in period]
 
 
 def list_hunt_figures(session: Session, location_id: UUID, period: DateRange) -> list[HuntFigures]:
     """Return the hunts that had any activity in `period`, latest start first."""
-    condition = build_daily_condition(DailyHuntStat, location_id, period)
-    totals = SELECT_HUNT_TOTALS.where(condition).subquery()
-    rows = session.execute(
-        select(totals, Hunt.name.label("hunt_name"), Hunt.status, Hunt.starts_at, Hunt.ends_at)
-        .join_from(totals, Hunt, Hunt.id == totals.c.hunt_id)
-        .order_by(Hunt.starts_at.desc(), Hunt.id)
-    ).all()
-    funnels = load_funnels(session, location_id, period, [row.hunt_id for row in rows])
-    return [HuntFigures(**row._asdict(), funnel=funnels[row.hunt_id]) for row in rows]
+    rows = session.execute(SELECT_HUNT_FIGURES, build_range_parameters(location_id, period))
+    # Sorted here, because a large JSON value can overflow MySQL's sort buffer.
+    hunts = [HuntFigures(**row._asdict()) for row in rows]
+    return sorted(hunts, key=lambda hunt: (hunt.starts_at, hunt.hunt_id), reverse=True)
 
 
 def get_location_analytics(

@@ -5,7 +5,11 @@ from uuid import UUID
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
-from huntdesk.analytics.aggregates import build_daily_condition, build_figure_aggregates
+from huntdesk.analytics.aggregates import (
+    build_figure_aggregates,
+    build_range_condition,
+    build_range_parameters,
+)
 from huntdesk.analytics.date_ranges import DateRange, PeriodDays, build_period
 from huntdesk.clock import get_current_time, get_local_day
 from huntdesk.models.analytics import (
@@ -19,13 +23,17 @@ from huntdesk.money import build_integer_sum
 
 TOP_STOP_COUNT = 5
 
-SELECT_LOCATION_TOTALS = select(*build_figure_aggregates(DailyLocationStat))
-SELECT_DAILY_COMPLETIONS = select(DailyLocationStat.day, DailyLocationStat.completions)
+SELECT_LOCATION_TOTALS = select(*build_figure_aggregates(DailyLocationStat)).where(
+    build_range_condition(DailyLocationStat)
+)
+SELECT_DAILY_FIGURES = select(
+    *(column for column in DailyLocationStat.__table__.columns if column.name != "location_id")
+).where(build_range_condition(DailyLocationStat))
 
 STOP_COMPLETIONS = build_integer_sum(DailyStopStat.completions).label("completions")
 SELECT_STOP_TOTALS = (
     select(DailyStopStat.stop_id, STOP_COMPLETIONS)
-    .where(DailyStopStat.completions > 0)
+    .where(build_range_condition(DailyStopStat), DailyStopStat.completions > 0)
     .group_by(DailyStopStat.stop_id)
     .order_by(STOP_COMPLETIONS.desc(), DailyStopStat.stop_id.desc())
     .limit(TOP_STOP_COUNT)
@@ -33,9 +41,9 @@ SELECT_STOP_TOTALS = (
 
 
 def add_location_stat(session: Session, location: Location, period: DateRange) -> None:
-    condition = build_daily_condition(DailyLocationStat, location.id, period)
-    totals = session.execute(SELECT_LOCATION_TOTALS.where(condition)).one()
-    daily_rows = session.execute(SELECT_DAILY_COMPLETIONS.where(condition))
+    parameters = build_range_parameters(location.id, period)
+    totals = session.execute(SELECT_LOCATION_TOTALS, parameters).one()
+    daily_rows = session.execute(SELECT_DAILY_FIGURES, parameters)
     completions_by_day = {row.day: row.completions for row in daily_rows}
     session.add(
         PeriodLocationStat(
@@ -50,10 +58,10 @@ def add_location_stat(session: Session, location: Location, period: DateRange) -
 
 
 def add_top_stops(session: Session, location_id: UUID, period: DateRange) -> None:
-    condition = build_daily_condition(DailyStopStat, location_id, period)
+    parameters = build_range_parameters(location_id, period)
     session.add_all(
         PeriodTopStop(period_days=len(period), location_id=location_id, **row._asdict())
-        for row in session.execute(SELECT_STOP_TOTALS.where(condition))
+        for row in session.execute(SELECT_STOP_TOTALS, parameters)
     )
 
 

@@ -1,6 +1,8 @@
 from datetime import date, datetime
 from uuid import UUID
 
+from pydantic import field_validator
+
 from huntdesk.models.hunts import HuntStatus
 from huntdesk.schemas import CurrencyFields, ResponseSchema
 
@@ -69,6 +71,11 @@ class HuntFigures(AnalyticsFigures):
     starts_at: datetime
     ends_at: datetime
     funnel: list[FunnelStop]
+
+    @field_validator("funnel")
+    @classmethod
+    def sort_funnel(cls, funnel: list[FunnelStop]) -> list[FunnelStop]:
+        return sorted(funnel, key=lambda stop: stop.order)
 
 
 class LocationAnalyticsResponse(LocationFigures, PeriodDates):

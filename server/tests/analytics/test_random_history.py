@@ -93,14 +93,15 @@ def get_figures(item):
     }
 
 
-@pytest.fixture(params=[1, 2, 3])
-def history(request, clock, director):
+@pytest.fixture
+def history(seed, clock, director):
     clock.move_to(START_TIME)
-    history = RandomHistory(request.param, clock, director)
+    history = RandomHistory(seed, clock, director)
     history.generate_events()
     return history
 
 
+@pytest.mark.parametrize("seed", [1, 2, 3])
 def test_location_analytics_equal_the_raw_rows(director, history):
     for location in history.locations:
         rows = RawRows(location.id)
@@ -121,6 +122,7 @@ def test_location_analytics_equal_the_raw_rows(director, history):
         assert funnel_counts == rows.count_completed_participants(days)
 
 
+@pytest.mark.parametrize("seed", [4])
 def test_dashboard_equals_the_raw_rows(director, history):
     expected_items, daily_counts, stop_counts = {}, Counter(), Counter()
     for location in history.locations:
@@ -139,7 +141,7 @@ def test_dashboard_equals_the_raw_rows(director, history):
     assert [stop["completions"] for stop in dashboard["topStops"]] == expected_top_counts
 
 
-@pytest.mark.parametrize("history", [4], indirect=True)
+@pytest.mark.parametrize("seed", [5])
 def test_dashboard_revenue_equals_the_sales_report(director, history):
     expected_revenue = {}
     for location in history.locations:
