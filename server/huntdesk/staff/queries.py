@@ -66,8 +66,8 @@ def get_staff_member(session: Session, staff_id: UUID) -> StaffResponse:
 
 
 def list_staff(session: Session, query: StaffListQuery) -> Page[StaffResponse]:
-    # Starting the join at the profiles lets MySQL evaluate the subqueries for one page only.
-    statement = SELECT_STAFF.prefix_with("STRAIGHT_JOIN")
+    # Without the hint, MySQL reads and sorts every profile for each page.
+    statement = SELECT_STAFF.with_hint(StaffProfile, "FORCE INDEX (ix_staff_profiles_name)")
     if query.search:
         statement = statement.where(
             or_(
