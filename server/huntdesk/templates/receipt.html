@@ -18,6 +18,7 @@
 .status, .ticket {
   justify-items: center;
   text-align: center;
+  text-wrap: balance;
 }
 .status svg {
   width: 56px;
@@ -102,7 +103,7 @@ dd {
 {% elif sale.status == "refunded" %}
 {{ render_status("muted", "M9 14 4 9l5-5M4 9h10a5.5 5.5 0 0 1 0 11h-3", "This purchase was refunded", "Its tickets can no longer be used.") }}
 {% else %}
-{{ render_status("success", "M4 13l5 5L20 7", "Your codes are ready" if sale.quantity > 1 else "Your code is ready", "Each code unlocks the hunt once. Scan it or type it into the player’s app.") }}
+{{ render_status("success", "M4 13l5 5L20 7", "Your codes are ready" if sale.quantity > 1 else "Your code is ready", "Each code unlocks the hunt once. Scan it or type it into the hunt app.") }}
 {% endif %}
 
 {% if sale %}

@@ -2,7 +2,9 @@ from datetime import UTC, date, datetime
 
 import pytest
 
+from huntdesk.clock import get_current_time
 from tests.support.factories import create_sale
+from tests.support.participants import redeem_code
 from tests.support.responses import get_error, get_item_values
 from tests.support.sales import fetch_sales, post_cash_sale, post_paid_card_sale, post_replay
 
@@ -15,6 +17,14 @@ def test_history_item_equals_creation_response(operator, hunt):
     sale = post_cash_sale(operator, hunt, 2).json()
 
     assert fetch_sales(operator) == [sale]
+
+
+def test_history_shows_when_a_code_was_redeemed(client, operator, hunt, clock):
+    redeem_code(client, post_cash_sale(operator, hunt).json()["codes"][0]["code"])
+
+    [code] = fetch_sales(operator)[0]["codes"]
+
+    assert datetime.fromisoformat(code["redeemedAt"]) == get_current_time()
 
 
 def test_history_is_ordered_by_local_day_then_time_descending(director, hunt, tokyo_hunt):
@@ -44,14 +54,14 @@ def test_page_size_limit(operator, limit, expected_status_code):
     assert operator.get("/sales", params={"limit": limit}).status_code == expected_status_code
 
 
-def test_hunt_filter(operator, hunt, small_hunt):
+def test_hunt_filter_excludes_other_hunts(operator, hunt, small_hunt):
     sale = create_sale(hunt)
     create_sale(small_hunt)
 
     assert fetch_sale_ids(operator, huntId=str(hunt.id)) == [str(sale.id)]
 
 
-def test_location_filter(director, hunt, tokyo_hunt):
+def test_location_filter_excludes_other_locations(director, hunt, tokyo_hunt):
     sale = create_sale(hunt)
     create_sale(tokyo_hunt)
 

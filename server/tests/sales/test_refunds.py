@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.participants import redeem_code
 from tests.support.responses import get_error
 from tests.support.sales import (
     fetch_remaining_capacity,
@@ -35,6 +36,12 @@ def test_partial_refund_voids_only_the_selected_codes(operator, sale):
 
     assert get_fields(refunded_sale, "status", "refundedCents") == ("paid", 1500)
     assert get_code_statuses(refunded_sale) == ["void", "issued", "issued"]
+
+
+def test_refund_voids_a_redeemed_code(client, operator, sale):
+    redeem_code(client, sale["codes"][0]["code"]).raise_for_status()
+
+    assert get_code_statuses(post_refund(operator, sale).json()) == ["void"] * 3
 
 
 def test_refund_releases_capacity(operator, hunt, sale):

@@ -144,7 +144,7 @@ def test_report_covers_only_sales_and_refunds_in_scope(operator, seller, hunt, s
     assert get_rows(fetch_report(seller)["totals"], "grossCents", "refundedCents") == [(1500, 0)]
 
 
-def test_location_filter(director, hunt, tokyo_hunt):
+def test_location_filter_excludes_other_locations(director, hunt, tokyo_hunt):
     post_refund(director, post_cash_sale(director, hunt).json())
     post_cash_sale(director, tokyo_hunt)
 
