@@ -1,5 +1,6 @@
 """The sales report as CSV, with one row per sale and one per refund."""
 
+import calendar
 import csv
 import heapq
 import re
@@ -43,15 +44,12 @@ HEADER = (
     "Sale ID",
 )
 
-# Text that a spreadsheet evaluates as a formula, or converts to a number, date or Boolean.
+FORMULA_PATTERN = r"[=+\-@＝＋－＠\s].*"
+MONTH_PATTERN = "|".join([*calendar.month_name[1:], *calendar.month_abbr[1:]])
+NUMBER_OR_DATE_PATTERN = rf"(?=.*\d)(?:[\d\s.,:/%()$€£¥e+-]|am|pm|{MONTH_PATTERN})++"
+# Text that a spreadsheet evaluates or converts to another type.
 INTERPRETED_TEXT_PATTERN = re.compile(
-    r"""
-    [=+\-@＝＋－＠\s].*
-    | (?=.*\d) ( [\d\s.,:/%()$€£¥e+-] | [ap]m
-               | (jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*+ )++
-    | true | false
-    """,
-    re.IGNORECASE | re.DOTALL | re.VERBOSE,
+    f"{FORMULA_PATTERN}|{NUMBER_OR_DATE_PATTERN}|true|false", re.IGNORECASE | re.DOTALL
 )
 
 

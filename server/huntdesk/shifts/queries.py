@@ -2,9 +2,11 @@
 
 from collections import defaultdict
 from dataclasses import dataclass
+from datetime import UTC, datetime
+from itertools import count
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, or_, select
+from sqlalchemy import ColumnElement, and_, case, func, or_, select
 from sqlalchemy.orm import Session
 
 from huntdesk.auth.dependencies import AuthenticatedStaff
@@ -17,6 +19,8 @@ from huntdesk.money import build_integer_sum
 from huntdesk.pagination import fetch_page
 from huntdesk.schemas import Page
 from huntdesk.shifts.schemas import ShiftFields, ShiftListQuery, ShiftResponse
+
+MAX_TIME = datetime.max.replace(tzinfo=UTC)
 
 SELECT_SHIFT_FIELDS = (
     select(
@@ -40,25 +44,28 @@ def sum_transactions(
     session: Session, model: type[Sale | Refund], shifts: list[ShiftFields]
 ) -> defaultdict[tuple[UUID, PaymentMethod], Subtotal]:
     """Sum the rows of `model` that each shift's seller recorded during it, in its currency."""
-    statement = (
-        select(Shift.id, Sale.method, func.count(), build_integer_sum(model.amount_cents))
-        .join_from(model, Shift, Shift.staff_id == model.staff_id)
-        .where(
-            Shift.id.in_([shift.id for shift in shifts]),
-            # Redundant, but only a constant bounds the index range.
-            model.created_at >= min(shift.opened_at for shift in shifts),
-            model.created_at >= Shift.opened_at,
-            or_(Shift.closed_at.is_(None), model.created_at < Shift.closed_at),
-            Sale.currency == Shift.currency,
-            Sale.paid_at.is_not(None),
+    # Constant bounds give one index range per shift; a join would scan each seller's history.
+    shift_conditions = [
+        and_(
+            model.staff_id == shift.staff_id,
+            model.created_at >= shift.opened_at,
+            model.created_at < (shift.closed_at or MAX_TIME),
         )
-        .group_by(Shift.id, Sale.method)
+        for shift in shifts
+    ]
+    shift_index = case(*zip(shift_conditions, count())).label("shift_index")
+    keys = (shift_index, Sale.currency, Sale.method)
+    statement = (
+        select(*keys, func.count(), build_integer_sum(model.amount_cents))
+        .where(or_(*shift_conditions), Sale.paid_at.is_not(None))
+        .group_by(*keys)
     )
     if model is Refund:
         statement = statement.join_from(Refund, Sale)
     subtotals: defaultdict[tuple[UUID, PaymentMethod], Subtotal] = defaultdict(Subtotal)
-    for shift_id, method, transaction_count, amount_cents in session.execute(statement):
-        subtotals[shift_id, method] = Subtotal(transaction_count, amount_cents)
+    for index, currency, method, transaction_count, amount_cents in session.execute(statement):
+        if currency == shifts[index].currency:
+            subtotals[shifts[index].id, method] = Subtotal(transaction_count, amount_cents)
     return subtotals
 
 

@@ -110,7 +110,7 @@ def test_amount_has_the_decimals_of_its_currency(director, currency, expected_am
     assert [row["Amount"] for row in fetch_export_rows(director)] == [expected_amount]
 
 
-@pytest.mark.parametrize("name", ['Café, "Night"', "浅草 🏮", "Two\nlines", "7 Bridges", "May"])
+@pytest.mark.parametrize("name", ['Café, "Night"', "浅草 🏮", "Two\nlines", "Marathon 2027", "May"])
 def test_ordinary_text_is_one_unchanged_cell(operator, location, name):
     create_sale(create_hunt(location, "live", name=name))
 

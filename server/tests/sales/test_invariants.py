@@ -1,7 +1,6 @@
 """Checks the sale invariants after each step of seeded random operation sequences."""
 
 from datetime import timedelta
-from uuid import uuid4
 
 from hypothesis import HealthCheck, seed, settings
 from hypothesis import strategies as st
