@@ -21,7 +21,6 @@ router = APIRouter(
 
 
 def authenticate_viewer(
-    completion_id: UUID,
     credentials: Annotated[
         HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
     ],
@@ -30,7 +29,7 @@ def authenticate_viewer(
     """Accept an access token as Bearer, or a media token in the query."""
     if credentials:
         return authenticate_staff(credentials.credentials)
-    return authenticate_media_token(token, completion_id)
+    return authenticate_media_token(token)
 
 
 CurrentViewer = Annotated[AuthenticatedStaff, Depends(authenticate_viewer)]

@@ -41,7 +41,14 @@ class Completion(Base):
     __table_args__ = (
         UniqueConstraint("participant_id", "challenge_id", "is_active"),
         Index(None, "hunt_id", "completed_at"),
-        Index(None, "stop_id", "is_active", "participant_id", "challenge_id"),
+        Index(
+            "ix_completions_stop_progress",
+            "hunt_id",
+            "is_active",
+            "stop_id",
+            "participant_id",
+            "challenge_id",
+        ),
         TABLE_OPTIONS,
     )
 
@@ -62,14 +69,10 @@ class Completion(Base):
 
 class WrongAnswer(Base):
     __tablename__ = "wrong_answers"
-    __table_args__ = (
-        Index(None, "participant_id", "challenge_id", "created_at"),
-        Index(None, "challenge_id", "challenge_version"),
-        TABLE_OPTIONS,
-    )
+    __table_args__ = (Index(None, "challenge_id", "participant_id", "created_at"), TABLE_OPTIONS)
 
     id: Mapped[int] = mapped_column(BigInteger, primary_key=True)
-    participant_id: Mapped[UUID] = mapped_column(ForeignKey("participants.id"))
+    participant_id: Mapped[UUID] = mapped_column(ForeignKey("participants.id"), index=True)
     challenge_id: Mapped[UUID] = mapped_column(ForeignKey("challenges.id", ondelete="CASCADE"))
     challenge_version: Mapped[int]
     answer: Mapped[ShortString]

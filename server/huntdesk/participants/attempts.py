@@ -1,19 +1,20 @@
 """Locks a participant and reads, in one statement, what an attempt at a challenge depends on."""
 
-from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
+from pydantic import BaseModel
 from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session, aliased
 
 from huntdesk.errors import ConflictError, NotFoundError, UnauthorizedError
+from huntdesk.json_rows import build_json_row
 from huntdesk.models.challenges import Challenge, ChallengeStatus, ChallengeType
 from huntdesk.models.hunts import Hunt, HuntStatus
 from huntdesk.models.participants import Completion, Participant, WrongAnswer
 from huntdesk.models.stops import Stop
 from huntdesk.participants import access
-from huntdesk.participants.progress import IS_ACTIVE, IS_APPROVED, SELECT_PARTICIPANT_RESPONSES
+from huntdesk.participants.progress import IS_ACTIVE, IS_APPROVED, PARTICIPANT_JSON
 from huntdesk.participants.schemas import ParticipantResponse
 
 MAX_WRONG_ANSWERS_PER_MINUTE = 10
@@ -24,8 +25,7 @@ NOT_LIVE_MESSAGES = {
 }
 
 
-@dataclass(frozen=True)
-class Attempt:
+class Attempt(BaseModel):
     participant: ParticipantResponse
     is_refunded: bool
     hunt_status: HuntStatus
@@ -49,9 +49,9 @@ class Attempt:
     rate_limit_window_start: datetime | None
 
 
-LOCK_PARTICIPANT = SELECT_PARTICIPANT_RESPONSES.where(
-    Participant.id == bindparam("participant_id")
-).with_for_update()
+LOCK_PARTICIPANT = (
+    select(Participant.id).where(Participant.id == bindparam("participant_id")).with_for_update()
+)
 
 SELECT_OWN_COMPLETIONS = (
     select(Completion.id)
@@ -66,32 +66,36 @@ SELECT_REMAINING_CHALLENGE_COUNT = select(func.count()).where(
 )
 SELECT_RATE_LIMIT_WINDOW_START = (
     select(WrongAnswer.created_at)
-    .where(WrongAnswer.participant_id == Participant.id, WrongAnswer.challenge_id == Challenge.id)
+    .where(
+        WrongAnswer.participant_id == bindparam("participant_id"),
+        WrongAnswer.challenge_id == bindparam("challenge_id"),
+    )
     .order_by(WrongAnswer.created_at.desc())
     .offset(MAX_WRONG_ANSWERS_PER_MINUTE - 1)
     .limit(1)
 )
+ATTEMPT_JSON = build_json_row(
+    PARTICIPANT_JSON.label("participant"),
+    access.IS_REFUNDED,
+    Hunt.status.label("hunt_status"),
+    access.IS_SUSPENDED,
+    select(func.count()).where(Stop.hunt_id == Hunt.id).correlate(Hunt).label("stop_count"),
+    Challenge.stop_id,
+    Stop.lat,
+    Stop.lng,
+    Stop.radius_m,
+    Challenge.id.label("challenge_id"),
+    Challenge.type.label("challenge_type"),
+    Challenge.version.label("challenge_version"),
+    IS_APPROVED.label("is_approved"),
+    func.coalesce(Challenge.answer, "").label("expected_answer"),
+    Challenge.xp,
+    SELECT_OWN_COMPLETIONS.where(Completion.challenge_id == Challenge.id).label("completion_id"),
+    SELECT_REMAINING_CHALLENGE_COUNT.label("remaining_challenge_count"),
+    SELECT_RATE_LIMIT_WINDOW_START.label("rate_limit_window_start"),
+)
 SELECT_ATTEMPT = (
-    select(
-        access.IS_REFUNDED,
-        Hunt.status.label("hunt_status"),
-        access.IS_SUSPENDED,
-        select(func.count()).where(Stop.hunt_id == Hunt.id).correlate(Hunt).label("stop_count"),
-        Challenge.stop_id,
-        Stop.lat,
-        Stop.lng,
-        Stop.radius_m,
-        Challenge.type.label("challenge_type"),
-        Challenge.version.label("challenge_version"),
-        IS_APPROVED.label("is_approved"),
-        func.coalesce(Challenge.answer, "").label("expected_answer"),
-        Challenge.xp,
-        SELECT_OWN_COMPLETIONS.where(Completion.challenge_id == Challenge.id).label(
-            "completion_id"
-        ),
-        SELECT_REMAINING_CHALLENGE_COUNT.label("remaining_challenge_count"),
-        SELECT_RATE_LIMIT_WINDOW_START.label("rate_limit_window_start"),
-    )
+    select(ATTEMPT_JSON)
     .join_from(Challenge, Stop)
     .join(Hunt, Hunt.id == Stop.hunt_id)
     .join(Participant, Participant.hunt_id == Hunt.id)
@@ -112,18 +116,13 @@ def begin_attempt(session: Session, participant_id: UUID, challenge_id: UUID) ->
     """Raise unless the challenge is playable or already completed. Takes no lock on the hunt."""
     connection = session.connection()
     parameters = {"participant_id": participant_id, "challenge_id": challenge_id}
-    participant = connection.execute(LOCK_PARTICIPANT, parameters).first()
-    if participant is None:
+    if connection.scalar(LOCK_PARTICIPANT, parameters) is None:
         raise UnauthorizedError
     # A second statement, so that its snapshot includes the commit of the previous lock holder.
-    row = connection.execute(SELECT_ATTEMPT, parameters).first()
-    if row is None:
+    document = connection.scalar(SELECT_ATTEMPT, parameters)
+    if document is None:
         raise NotFoundError("challenge")
-    attempt = Attempt(
-        participant=ParticipantResponse.model_validate(participant),
-        challenge_id=challenge_id,
-        **row._asdict(),
-    )
+    attempt = Attempt.model_validate_json(document)
     access.check_hunt_not_archived(attempt.hunt_status)
     access.check_not_refunded(attempt.is_refunded)
     if attempt.completion_id is None:

@@ -5,10 +5,11 @@ from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
 from uuid import UUID
 
-from sqlalchemy import Select, case, func, select, true
+from sqlalchemy import Select, bindparam, case, func, select, true
 from sqlalchemy.orm import Session
 
 from huntdesk.database import lock_rows
+from huntdesk.json_rows import build_json_row
 from huntdesk.live.publisher import publish_after_commit
 from huntdesk.live.schemas import ParticipantMessage
 from huntdesk.models.challenges import Challenge, ChallengeStatus
@@ -20,40 +21,42 @@ IS_APPROVED = Challenge.status == ChallengeStatus.APPROVED
 # MySQL uses an index for `= true`, but not for `IS true`.
 IS_ACTIVE = Completion.is_active == true()
 
-SELECT_PARTICIPANT_RESPONSES = select(
-    *Participant.__table__.columns[*ParticipantResponse.model_fields]
+PARTICIPANT_JSON = build_json_row(*Participant.__table__.columns[*ParticipantResponse.model_fields])
+
+APPROVED_COUNT = func.count(case((IS_APPROVED, 1)))
+APPROVED_COUNTS_BY_STOP = (
+    select(Challenge.stop_id, APPROVED_COUNT.label("approved_count"))
+    .join(Stop)
+    .where(Stop.hunt_id == bindparam("hunt_id"))
+    .group_by(Challenge.stop_id)
+    .subquery()
 )
+# A stop is completed when the participant has a completion there and no approved challenge left.
+SELECT_COMPLETED_STOPS = (
+    select(Completion.participant_id, Completion.stop_id)
+    .join(Challenge)
+    .join(APPROVED_COUNTS_BY_STOP, APPROVED_COUNTS_BY_STOP.c.stop_id == Completion.stop_id)
+    .where(Completion.hunt_id == bindparam("hunt_id"), IS_ACTIVE)
+    .group_by(Completion.stop_id, Completion.participant_id)
+    .having(func.max(APPROVED_COUNTS_BY_STOP.c.approved_count) == APPROVED_COUNT)
+)
+SELECT_OWN_COMPLETED_STOPS = SELECT_COMPLETED_STOPS.where(
+    Completion.participant_id == bindparam("participant_id")
+)
+SELECT_STOP_COUNT = select(func.count()).where(Stop.hunt_id == bindparam("hunt_id"))
 
 
 def select_completed_stops(hunt_id: UUID) -> Select[UUID, UUID]:
-    """Select each (participant_id, stop_id) with a completion and no approved challenge left."""
-    approved_count = func.count(case((IS_APPROVED, 1)))
-    stops = (
-        select(Challenge.stop_id, approved_count.label("approved_count"))
-        .join(Stop)
-        .where(Stop.hunt_id == hunt_id)
-        .group_by(Challenge.stop_id)
-        .subquery()
-    )
-    return (
-        select(Completion.participant_id, Completion.stop_id)
-        .join(Challenge)
-        .join(stops, stops.c.stop_id == Completion.stop_id)
-        .where(IS_ACTIVE)
-        .group_by(Completion.stop_id, Completion.participant_id)
-        .having(approved_count == func.max(stops.c.approved_count))
-    )
+    return SELECT_COMPLETED_STOPS.params(hunt_id=hunt_id)
 
 
 def find_completed_stop_ids(session: Session, participant: Participant) -> set[UUID]:
-    statement = select_completed_stops(participant.hunt_id).where(
-        Completion.participant_id == participant.id
-    )
-    return {row.stop_id for row in session.execute(statement)}
+    parameters = {"hunt_id": participant.hunt_id, "participant_id": participant.id}
+    return {row.stop_id for row in session.execute(SELECT_OWN_COMPLETED_STOPS, parameters)}
 
 
 def count_stops(session: Session, hunt_id: UUID) -> int:
-    return session.scalars(select(func.count()).where(Stop.hunt_id == hunt_id)).one()
+    return session.scalars(SELECT_STOP_COUNT, {"hunt_id": hunt_id}).one()
 
 
 def set_progress(participant: Participant, completed_stop_count: int, stop_count: int) -> None:

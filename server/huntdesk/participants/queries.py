@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from huntdesk.announcements.service import list_announcements
@@ -16,9 +16,9 @@ from huntdesk.pagination import PageQuery
 from huntdesk.participants.access import IS_REFUNDED, IS_SUSPENDED, check_hunt_not_archived
 from huntdesk.participants.attempts import SELECT_OWN_COMPLETIONS
 from huntdesk.participants.progress import IS_APPROVED, find_completed_stop_ids
-from huntdesk.participants.schemas import ParticipantHuntResponse
+from huntdesk.participants.schemas import ParticipantHuntResponse, ParticipantStop
 
-SELECT_HUNTS = (
+SELECT_HUNT = (
     select(
         Hunt.id,
         Hunt.name,
@@ -32,10 +32,13 @@ SELECT_HUNTS = (
     )
     .join_from(Participant, Hunt)
     .join(Location)
+    .where(Participant.id == bindparam("participant_id"))
 )
-SELECT_STOPS = select(
-    Stop.id, Stop.order, Stop.title, Stop.clue, Stop.lat, Stop.lng, Stop.radius_m
-).order_by(Stop.order)
+SELECT_STOPS = (
+    select(Stop.id, Stop.order, Stop.title, Stop.clue, Stop.lat, Stop.lng, Stop.radius_m)
+    .where(Stop.hunt_id == bindparam("hunt_id"))
+    .order_by(Stop.order)
+)
 SELECT_APPROVED_CHALLENGES = (
     select(
         Challenge.id,
@@ -49,7 +52,7 @@ SELECT_APPROVED_CHALLENGES = (
         .label("is_completed"),
     )
     .join_from(Challenge, Stop)
-    .where(IS_APPROVED)
+    .where(Stop.hunt_id == bindparam("hunt_id"), IS_APPROVED)
     .order_by(Stop.order, Challenge.created_at, Challenge.id)
 )
 
@@ -58,16 +61,18 @@ def get_participant_hunt(session: Session, participant_id: UUID) -> ParticipantH
     participant = session.get(Participant, participant_id)
     if participant is None:
         raise UnauthorizedError
-    hunt = session.execute(SELECT_HUNTS.where(Participant.id == participant_id)).one()
+    parameters = {"participant_id": participant_id, "hunt_id": participant.hunt_id}
+    hunt = session.execute(SELECT_HUNT, parameters).one()
     check_hunt_not_archived(hunt.status)
-    is_completed = Stop.id.in_(find_completed_stop_ids(session, participant)).label("is_completed")
-    stops = SELECT_STOPS.add_columns(is_completed).where(Stop.hunt_id == hunt.id)
-    challenges = SELECT_APPROVED_CHALLENGES.where(Stop.hunt_id == hunt.id)
+    completed_stop_ids = find_completed_stop_ids(session, participant)
     return ParticipantHuntResponse(
         hunt=hunt,
         participant=participant,
         is_refunded=hunt.is_refunded,
-        stops=session.execute(stops).all(),
-        challenges=session.execute(challenges, {"participant_id": participant_id}).all(),
+        stops=[
+            ParticipantStop(**stop._asdict(), is_completed=stop.id in completed_stop_ids)
+            for stop in session.execute(SELECT_STOPS, parameters)
+        ],
+        challenges=session.execute(SELECT_APPROVED_CHALLENGES, parameters).all(),
         announcements=list_announcements(session, hunt.id, PageQuery()).items,
     )

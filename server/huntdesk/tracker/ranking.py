@@ -2,13 +2,13 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from huntdesk.models.participants import Participant
 from huntdesk.models.stops import Stop
 from huntdesk.pagination import build_single_page
-from huntdesk.participants.progress import SELECT_PARTICIPANT_RESPONSES, select_completed_stops
+from huntdesk.participants.progress import PARTICIPANT_JSON, SELECT_COMPLETED_STOPS
 from huntdesk.participants.schemas import ParticipantResponse
 from huntdesk.schemas import Page
 from huntdesk.tracker.schemas import StopProgressResponse
@@ -19,30 +19,39 @@ RANK_ORDER = (
     Participant.joined_at,
     Participant.id,
 )
+IS_IN_HUNT = Participant.hunt_id == bindparam("hunt_id")
+SELECT_RANKED_PARTICIPANTS = select(PARTICIPANT_JSON).where(IS_IN_HUNT).order_by(*RANK_ORDER)
+RANKS = (
+    select(Participant.id, func.row_number().over(order_by=RANK_ORDER).label("rank"))
+    .where(IS_IN_HUNT)
+    .subquery()
+)
+SELECT_RANK = select(RANKS.c.rank).where(RANKS.c.id == bindparam("participant_id"))
+
+COMPLETED_STOPS = SELECT_COMPLETED_STOPS.subquery()
+SELECT_STOP_PROGRESS = (
+    select(
+        Stop.id.label("stop_id"),
+        func.count(COMPLETED_STOPS.c.participant_id).label("completed_participant_count"),
+    )
+    .outerjoin(COMPLETED_STOPS, COMPLETED_STOPS.c.stop_id == Stop.id)
+    .where(Stop.hunt_id == bindparam("hunt_id"))
+    .group_by(Stop.order, Stop.id)
+    .order_by(Stop.order)
+)
 
 
 def list_ranked_participants(session: Session, hunt_id: UUID) -> Page[ParticipantResponse]:
-    statement = SELECT_PARTICIPANT_RESPONSES.where(Participant.hunt_id == hunt_id)
-    return build_single_page(ParticipantResponse, session.execute(statement.order_by(*RANK_ORDER)))
+    documents = session.scalars(SELECT_RANKED_PARTICIPANTS, {"hunt_id": hunt_id}).all()
+    participants = [ParticipantResponse.model_validate_json(document) for document in documents]
+    return Page(items=participants, next_cursor=None)
 
 
 def get_rank(session: Session, participant: Participant) -> int:
-    ranking = (
-        select(Participant.id, func.row_number().over(order_by=RANK_ORDER).label("rank"))
-        .where(Participant.hunt_id == participant.hunt_id)
-        .subquery()
-    )
-    return int(session.scalars(select(ranking.c.rank).where(ranking.c.id == participant.id)).one())
+    parameters = {"hunt_id": participant.hunt_id, "participant_id": participant.id}
+    return int(session.scalars(SELECT_RANK, parameters).one())
 
 
 def list_stop_progress(session: Session, hunt_id: UUID) -> Page[StopProgressResponse]:
-    completed_stops = select_completed_stops(hunt_id).subquery()
-    participant_count = func.count(completed_stops.c.participant_id)
-    statement = (
-        select(Stop.id.label("stop_id"), participant_count.label("completed_participant_count"))
-        .outerjoin(completed_stops, completed_stops.c.stop_id == Stop.id)
-        .where(Stop.hunt_id == hunt_id)
-        .group_by(Stop.order, Stop.id)
-        .order_by(Stop.order)
-    )
-    return build_single_page(StopProgressResponse, session.execute(statement))
+    rows = session.execute(SELECT_STOP_PROGRESS, {"hunt_id": hunt_id})
+    return build_single_page(StopProgressResponse, rows)

@@ -2,11 +2,12 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, null, select
 from sqlalchemy.orm import Session
 
 from huntdesk.auth.dependencies import AuthenticatedStaff
-from huntdesk.media.urls import build_signed_urls
+from huntdesk.json_rows import build_json_row
+from huntdesk.media.urls import build_signed_urls, issue_media_token
 from huntdesk.models.challenges import Challenge
 from huntdesk.models.participants import Completion, Participant
 from huntdesk.models.stops import Stop
@@ -19,14 +20,17 @@ from huntdesk.tracker.ranking import get_rank
 from huntdesk.tracker.schemas import CompletionDetailResponse, ParticipantDetailResponse
 
 SORT_KEYS = (Completion.completed_at, Completion.id)
+COMPLETION_JSON = build_json_row(
+    *Completion.__table__.columns,
+    Participant.display_name.label("participant_name"),
+    Challenge.title.label("challenge_title"),
+    Challenge.type.label("challenge_type"),
+    Stop.title.label("stop_title"),
+    null().label("media_url"),
+    null().label("thumbnail_url"),
+)
 SELECT_COMPLETION_DETAILS = (
-    select(
-        Completion.__table__,
-        Participant.display_name.label("participant_name"),
-        Challenge.title.label("challenge_title"),
-        Challenge.type.label("challenge_type"),
-        Stop.title.label("stop_title"),
-    )
+    select(COMPLETION_JSON, Completion.media_file_name)
     .join_from(Completion, Participant)
     .join(Challenge, Challenge.id == Completion.challenge_id)
     .join(Stop, Stop.id == Completion.stop_id)
@@ -42,16 +46,14 @@ def list_completion_details(
     session: Session, staff: AuthenticatedStaff, condition: ColumnElement[bool]
 ) -> list[CompletionDetailResponse]:
     """Return the completions that match `condition`, with media URLs signed for `staff`."""
+    media_token = issue_media_token(staff)
     completions = []
-    for row in session.execute(SELECT_COMPLETION_DETAILS.where(condition)):
-        media_url, thumbnail_url = (
-            build_signed_urls(staff, row.id) if row.media_file_name else (None, None)
-        )
-        completions.append(
-            CompletionDetailResponse(
-                **row._asdict(), media_url=media_url, thumbnail_url=thumbnail_url
-            )
-        )
+    for document, media_file_name in session.execute(SELECT_COMPLETION_DETAILS.where(condition)):
+        completion = CompletionDetailResponse.model_validate_json(document)
+        if media_file_name:
+            signed_urls = build_signed_urls(completion.id, media_token)
+            completion.media_url, completion.thumbnail_url = signed_urls
+        completions.append(completion)
     return completions
 
 

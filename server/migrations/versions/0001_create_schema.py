@@ -800,9 +800,9 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_completions_stop_id_is_active_participant_id_challenge_id"),
+        "ix_completions_stop_progress",
         "completions",
-        ["stop_id", "is_active", "participant_id", "challenge_id"],
+        ["hunt_id", "is_active", "stop_id", "participant_id", "challenge_id"],
         unique=False,
     )
     op.create_table(
@@ -830,16 +830,13 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
     )
     op.create_index(
-        op.f("ix_wrong_answers_challenge_id_challenge_version"),
+        op.f("ix_wrong_answers_challenge_id_participant_id_created_at"),
         "wrong_answers",
-        ["challenge_id", "challenge_version"],
+        ["challenge_id", "participant_id", "created_at"],
         unique=False,
     )
     op.create_index(
-        op.f("ix_wrong_answers_participant_id_challenge_id_created_at"),
-        "wrong_answers",
-        ["participant_id", "challenge_id", "created_at"],
-        unique=False,
+        op.f("ix_wrong_answers_participant_id"), "wrong_answers", ["participant_id"], unique=False
     )
 
 

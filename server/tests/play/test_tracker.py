@@ -6,8 +6,13 @@ from sqlalchemy import select
 from huntdesk.database import begin_transaction
 from huntdesk.models.audit import AuditEvent
 from tests.support.clients import run_concurrently
-from tests.support.factories import create_challenge, create_stop
-from tests.support.participants import ParticipantClient, refund_participant, revoke_completion
+from tests.support.factories import create_challenge, create_stop, create_unlock_codes
+from tests.support.participants import (
+    ParticipantClient,
+    redeem_code,
+    refund_participant,
+    revoke_completion,
+)
 from tests.support.responses import get_error, get_item_values
 
 
@@ -20,6 +25,15 @@ def second_participant(client, hunt, participant):
 
 def get_ranked_ids(staff, hunt):
     return get_item_values(staff.get(f"/hunts/{hunt.id}/participants"), "id")
+
+
+@pytest.mark.parametrize("display_name", ["Équipe 🦊", 'The "A\\B" team', "null", "007"])
+def test_listed_row_equals_redeemed_participant(client, operator, hunt, display_name):
+    [code] = create_unlock_codes(hunt, 1)
+
+    participant = redeem_code(client, code.code, displayName=display_name).json()["participant"]
+
+    assert operator.get(f"/hunts/{hunt.id}/participants").json()["items"] == [participant]
 
 
 def test_more_xp_ranks_first(operator, hunt, question, participant, second_participant):
