@@ -11,7 +11,7 @@ from huntdesk.hunts.events import record_hunt_change
 from huntdesk.hunts.rules import check_hunt_editable
 from huntdesk.hunts.schemas import ConciergeResponse
 from huntdesk.hunts.scope import lock_visible_hunt
-from huntdesk.models.hunts import ConciergeAssignment
+from huntdesk.models.hunts import ConciergeAssignment, Hunt
 from huntdesk.models.staff import StaffProfile, StaffRole, StaffStatus
 from huntdesk.pagination import build_single_page
 from huntdesk.schemas import Page
@@ -35,26 +35,33 @@ def list_assigned_concierges(session: Session, hunt_id: UUID) -> Page[ConciergeR
     return build_single_page(ConciergeResponse, session.execute(statement))
 
 
-def assign_concierges(
-    session: Session, staff: AuthenticatedStaff, hunt_id: UUID, staff_ids: set[UUID]
-) -> Page[ConciergeResponse]:
-    """Replace the assignments of `hunt_id`. A suspended concierge can stay but not be added."""
-    hunt = lock_visible_hunt(session, staff, hunt_id)
-    check_hunt_editable(hunt)
-    is_assigned_to_hunt = ConciergeAssignment.hunt_id == hunt_id
-    assigned_ids = session.scalars(select(ConciergeAssignment.staff_id).where(is_assigned_to_hunt))
-    added_ids = staff_ids.difference(assigned_ids)
+def replace_assignments(
+    session: Session, staff: AuthenticatedStaff, hunt: Hunt, staff_ids: list[UUID]
+) -> None:
+    """Assign exactly `staff_ids` to the locked `hunt`. A suspended concierge cannot be added."""
+    is_of_hunt = ConciergeAssignment.hunt_id == hunt.id
+    assigned_ids = set(session.scalars(select(ConciergeAssignment.staff_id).where(is_of_hunt)))
+    if assigned_ids == set(staff_ids):
+        return
+    added_ids = set(staff_ids) - assigned_ids
     if not added_ids.issubset(session.scalars(SELECT_ACTIVE_CONCIERGES).all()):
         raise InvalidInputError({"staffIds": "Only active concierges can be assigned"})
     session.execute(
         delete(ConciergeAssignment).where(
-            is_assigned_to_hunt, ConciergeAssignment.staff_id.not_in(staff_ids)
+            is_of_hunt, ConciergeAssignment.staff_id.not_in(staff_ids)
         )
     )
     session.add_all(
-        ConciergeAssignment(hunt_id=hunt_id, staff_id=staff_id) for staff_id in added_ids
+        ConciergeAssignment(hunt_id=hunt.id, staff_id=staff_id) for staff_id in added_ids
     )
-    concierges = list_assigned_concierges(session, hunt_id)
-    names = [concierge.name for concierge in concierges.items]
+    names = [concierge.name for concierge in list_assigned_concierges(session, hunt.id).items]
     record_hunt_change(session, staff, hunt, "hunt.concierges_assigned", {"concierges": names})
-    return concierges
+
+
+def assign_concierges(
+    session: Session, staff: AuthenticatedStaff, hunt_id: UUID, staff_ids: list[UUID]
+) -> Page[ConciergeResponse]:
+    hunt = lock_visible_hunt(session, staff, hunt_id)
+    check_hunt_editable(hunt)
+    replace_assignments(session, staff, hunt, staff_ids)
+    return list_assigned_concierges(session, hunt_id)

@@ -130,4 +130,4 @@ def assign_concierges(
     staff: CurrentManager, hunt_id: UUID, body: AssignConciergesRequest
 ) -> Page[ConciergeResponse]:
     with begin_transaction() as session:
-        return concierges.assign_concierges(session, staff, hunt_id, set(body.staff_ids))
+        return concierges.assign_concierges(session, staff, hunt_id, body.staff_ids)

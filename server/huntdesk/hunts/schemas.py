@@ -24,6 +24,7 @@ Capacity = Annotated[
     Field(strict=True, ge=1, le=MAX_CAPACITY),
     override_message(f"Capacity must be a whole number, 1–{MAX_CAPACITY:,}"),
 ]
+StaffIds = Annotated[list[UUID], Field(max_length=200)]
 
 
 class HuntListQuery(PageQuery):
@@ -42,6 +43,7 @@ class CreateHuntRequest(ScheduleRequest):
     description: OptionalLongText = ""
     capacity: Capacity
     price_cents: PriceCents
+    concierge_ids: StaffIds | None = None
 
 
 class UpdateHuntRequest(RequestSchema):
@@ -53,6 +55,7 @@ class UpdateHuntRequest(RequestSchema):
     ends_at: Timestamp | None = None
     capacity: Capacity | None = None
     price_cents: PriceCents | None = None
+    concierge_ids: StaffIds | None = None
 
 
 class SuspendHuntRequest(RequestSchema):
@@ -60,7 +63,7 @@ class SuspendHuntRequest(RequestSchema):
 
 
 class AssignConciergesRequest(RequestSchema):
-    staff_ids: list[UUID] = Field(max_length=200)
+    staff_ids: StaffIds
 
 
 class ConciergeResponse(ResponseSchema):

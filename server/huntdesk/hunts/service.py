@@ -11,6 +11,7 @@ from huntdesk.clock import get_current_time
 from huntdesk.edits import apply_changes, get_changes, increment_version
 from huntdesk.errors import ConflictError, FieldConflictError
 from huntdesk.hunts.capacity import count_allocated_tickets
+from huntdesk.hunts.concierges import replace_assignments
 from huntdesk.hunts.events import record_hunt_change
 from huntdesk.hunts.rules import check_hunt_editable, check_schedule
 from huntdesk.hunts.schemas import CreateHuntRequest, UpdateHuntRequest
@@ -24,10 +25,15 @@ def create_hunt(session: Session, staff: AuthenticatedStaff, request: CreateHunt
     check_schedule(request.starts_at, request.ends_at)
     # The lock prevents a concurrent change of the currency that the hunt inherits.
     location = lock_visible_location(session, staff, request.location_id)
-    hunt = Hunt(**request.model_dump(), currency=location.currency, created_by=staff.id)
+    hunt = Hunt(
+        **request.model_dump(exclude={"concierge_ids"}),
+        currency=location.currency,
+        created_by=staff.id,
+    )
     session.add(hunt)
     session.flush()
     record_hunt_change(session, staff, hunt, "hunt.created")
+    replace_assignments(session, staff, hunt, request.concierge_ids or [])
     return hunt
 
 
@@ -62,6 +68,8 @@ def update_hunt(
         hunt.currency = lock_visible_location(session, staff, changes["location_id"]).currency
     apply_changes(hunt, changes)
     record_hunt_change(session, staff, hunt, "hunt.updated", changes)
+    if request.concierge_ids is not None:
+        replace_assignments(session, staff, hunt, request.concierge_ids)
 
 
 def delete_hunt(session: Session, staff: AuthenticatedStaff, hunt_id: UUID) -> None:

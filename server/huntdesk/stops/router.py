@@ -13,6 +13,7 @@ from huntdesk.stops.schemas import (
     StopResponse,
     UpdateStopRequest,
 )
+from huntdesk.stops.scope import get_visible_stop
 
 router = APIRouter(tags=["hunts"])
 
@@ -38,6 +39,13 @@ def reorder_stops(
     with begin_transaction() as session:
         service.reorder_stops(session, staff, hunt_id, body.stop_ids)
         return queries.list_stops(session, hunt_id)
+
+
+@router.get("/stops/{stop_id}")
+def get_stop(staff: CurrentStaff, stop_id: UUID) -> StopResponse:
+    with begin_transaction() as session:
+        stop = get_visible_stop(session, staff, stop_id)
+        return queries.get_stop(session, stop.id)
 
 
 @router.patch("/stops/{stop_id}")
