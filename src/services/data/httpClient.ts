@@ -1,0 +1,112 @@
+import axios, { type AxiosRequestConfig } from "axios";
+import type { Tokens, TokenStorage } from "../../types/dependencies";
+import { createTokenManager, type TokenManager } from "../auth/tokenManager";
+import {
+  convertToApiError,
+  isServerUnreachable,
+  UNREACHABLE_ERROR,
+  type ApiError,
+} from "./apiError";
+
+export type HttpRequest = {
+  url: string;
+  method?: string;
+  params?: object;
+  body?: unknown;
+  responseType?: AxiosRequestConfig["responseType"];
+  /** Sends no access token. Routes under /auth/ never get one. */
+  isAnonymous?: boolean;
+};
+
+export type HttpClient = {
+  /** Resolves to the response body. */
+  sendRequest: <Body>(request: HttpRequest) => Promise<Body>;
+  tokenManager: TokenManager;
+};
+
+type Options = {
+  apiUrl: string;
+  tokenStorage: TokenStorage;
+  onReachabilityChange: (isReachable: boolean) => void;
+  onAccessLost: (error: ApiError) => void;
+};
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+export function createHttpClient({
+  apiUrl,
+  tokenStorage,
+  onReachabilityChange,
+  onAccessLost,
+}: Options): HttpClient {
+  const axiosInstance = axios.create({
+    baseURL: apiUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    paramsSerializer: { indexes: null },
+  });
+  const tokenManager = createTokenManager(tokenStorage, (refreshToken) =>
+    sendOnce({ url: "/auth/refresh", method: "POST", body: { refreshToken } }),
+  );
+
+  async function sendOnce<Body>(
+    { url, method, params, body, responseType }: HttpRequest,
+    tokens?: Tokens,
+  ): Promise<Body> {
+    try {
+      const headers = tokens && {
+        Authorization: `Bearer ${tokens.accessToken}`,
+      };
+      const response = await axiosInstance.request<Body>({
+        url,
+        method,
+        params,
+        responseType,
+        headers,
+        data: body,
+      });
+      // A captive portal answers any request with 200 and its own page.
+      if (String(response.headers["content-type"]).startsWith("text/html")) {
+        throw UNREACHABLE_ERROR;
+      }
+      onReachabilityChange(true);
+      return response.data;
+    } catch (cause) {
+      const error = convertToApiError(cause);
+      onReachabilityChange(!isServerUnreachable(error));
+      throw error;
+    }
+  }
+
+  async function sendWithRefresh<Body>(request: HttpRequest): Promise<Body> {
+    const tokens = await tokenManager.getTokens();
+    try {
+      return await sendOnce(request, tokens);
+    } catch (cause) {
+      if (convertToApiError(cause).status !== 401) {
+        throw cause;
+      }
+      return sendOnce(request, await tokenManager.refreshTokens(tokens));
+    }
+  }
+
+  async function sendRequest<Body>(request: HttpRequest): Promise<Body> {
+    if (request.isAnonymous || request.url.startsWith("/auth/")) {
+      return sendOnce(request);
+    }
+    const signInVersion = tokenManager.getSignInVersion();
+    try {
+      return await sendWithRefresh(request);
+    } catch (cause) {
+      const error = convertToApiError(cause);
+      const isAccessLost =
+        error.status === 401 || error.code === "no_staff_access";
+      // A late response for the previous user must not sign out the current one.
+      if (isAccessLost && signInVersion === tokenManager.getSignInVersion()) {
+        onAccessLost(error);
+      }
+      throw error;
+    }
+  }
+
+  return { sendRequest, tokenManager };
+}

@@ -1,0 +1,37 @@
+import { configureStore, type Store } from "@reduxjs/toolkit";
+import { persistStore, type Persistor } from "redux-persist";
+import { baseApi } from "../services/data/baseApi";
+import { createHttpClient } from "../services/data/httpClient";
+import type { AppDependencies } from "../types/dependencies";
+import { clearSignIn } from "./authActions";
+import { setOnline } from "./connectionActions";
+import { createRootReducer } from "./rootReducer";
+import type { AppDispatch, AppState, Services } from "./types";
+
+export type AppStore = Store<AppState> & { dispatch: AppDispatch };
+
+export function createStore({ apiUrl, tokenStorage }: AppDependencies): {
+  store: AppStore;
+  persistor: Persistor;
+} {
+  const services: Services = {
+    httpClient: createHttpClient({
+      apiUrl,
+      tokenStorage,
+      onReachabilityChange: (isReachable) =>
+        store.dispatch(setOnline(isReachable)),
+      onAccessLost: (error) => store.dispatch(clearSignIn(error.message)),
+    }),
+  };
+  const store: AppStore = configureStore({
+    reducer: createRootReducer(),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        // Both development checks traverse the whole read cache on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(baseApi.middleware),
+  });
+  return { store, persistor: persistStore(store) };
+}

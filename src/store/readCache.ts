@@ -1,0 +1,38 @@
+import { QueryStatus } from "@reduxjs/toolkit/query/react";
+import type { baseApi } from "../services/data/baseApi";
+
+type Queries = ReturnType<typeof baseApi.reducer>["queries"];
+type Query = Queries[string];
+
+// Android cannot read a storage entry above about 2 MB, and a character takes up to 3 bytes.
+export const MAX_CACHE_LENGTH = 600_000;
+
+function getPriority(query: Query): number {
+  // The Register sells from listHunts, so nothing may displace it.
+  return query?.endpointName === "listHunts"
+    ? Number.MAX_SAFE_INTEGER
+    : (query?.fulfilledTimeStamp ?? 0);
+}
+
+/** Returns the last good result of the newest queries that fit in MAX_CACHE_LENGTH. */
+export function selectPersistedQueries(
+  queries: Queries,
+): Record<string, object> {
+  const entries = Object.entries(queries)
+    .filter(([, query]) => query?.data !== undefined)
+    .sort(([, first], [, second]) => getPriority(second) - getPriority(first));
+  const persistedQueries: Record<string, object> = {};
+  let remainingLength = MAX_CACHE_LENGTH;
+  for (const [cacheKey, query] of entries) {
+    const length = JSON.stringify([cacheKey, query]).length;
+    if (length <= remainingLength) {
+      persistedQueries[cacheKey] = {
+        ...query,
+        status: QueryStatus.fulfilled,
+        error: undefined,
+      };
+      remainingLength -= length;
+    }
+  }
+  return persistedQueries;
+}

@@ -1,0 +1,16 @@
+/** Returns `items` without `item` if it is present, and with it otherwise. */
+export function toggleItem<Item>(items: Item[], item: Item): Item[] {
+  return items.includes(item)
+    ? items.filter((other) => other !== item)
+    : [...items, item];
+}
+
+export function moveItem<Item>(
+  items: Item[],
+  fromIndex: number,
+  toIndex: number,
+): Item[] {
+  const result = [...items];
+  result.splice(toIndex, 0, ...result.splice(fromIndex, 1));
+  return result;
+}
