@@ -1,0 +1,72 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { createThemedStyles } from "../../context/PaletteContext";
+import { layout } from "../../theme/layout";
+import { radii, sizes, spacing } from "../../theme/metrics";
+import AppText from "./AppText";
+import Backdrop from "./Backdrop";
+import IconButton from "./IconButton";
+
+type Props = PropsWithChildren<{
+  title: string;
+  onClose: () => void;
+  footer?: ReactNode;
+}>;
+
+/** A bottom sheet. It is open while it is mounted. */
+export default function Sheet({ title, onClose, footer, children }: Props) {
+  const styles = useStyles();
+  const paddingBottom = useSafeAreaInsets().bottom;
+  return (
+    <Backdrop justifyContent="flex-end" onClose={onClose}>
+      <View
+        onAccessibilityEscape={onClose}
+        style={[styles.sheet, { paddingBottom }]}
+      >
+        <View style={styles.handle} />
+        <View style={[layout.row, styles.header]}>
+          <AppText
+            role="heading"
+            variant="heading"
+            numberOfLines={2}
+            style={layout.fill}
+          >
+            {title}
+          </AppText>
+          <IconButton label="Close" icon="close" onPress={onClose} />
+        </View>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+        {footer && <View style={styles.content}>{footer}</View>}
+      </View>
+    </Backdrop>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+    backgroundColor: colors.surface,
+  },
+  handle: {
+    alignSelf: "center",
+    width: sizes.touchTarget,
+    height: spacing.xs,
+    marginTop: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
+  header: { padding: spacing.xs, paddingLeft: spacing.lg },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
+}));

@@ -1,0 +1,43 @@
+import { Pressable, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast, {
+  type ToastConfig,
+  type ToastConfigParams,
+} from "react-native-toast-message";
+import { radii, shadows, sizes, spacing } from "../../theme/metrics";
+import Notice from "./Notice";
+
+function renderToast({
+  type,
+  text1 = "",
+  isVisible,
+  hide,
+}: ToastConfigParams<unknown>) {
+  return (
+    isVisible && (
+      <Pressable role="status" onPress={() => hide()} style={styles.toast}>
+        <Notice
+          tone={type === "error" ? "danger" : "success"}
+          message={text1}
+        />
+      </Pressable>
+    )
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = { success: renderToast, error: renderToast };
+
+/** Hosts the toast that `showToast` opens. */
+export default function ToastHost() {
+  const topOffset = useSafeAreaInsets().top + sizes.header + spacing.md;
+  return <Toast config={TOAST_CONFIG} topOffset={topOffset} />;
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    alignSelf: "stretch",
+    marginHorizontal: spacing.lg,
+    borderRadius: radii.md,
+    boxShadow: shadows.floating,
+  },
+});
