@@ -38,10 +38,12 @@ def is_port_open(port: int) -> bool:
 
 
 @contextmanager
-def run_process(arguments: list[str], **environment: str) -> Iterator[subprocess.Popen[bytes]]:
-    """Run `arguments` in the server directory until the block ends. Discards standard output."""
+def run_process(
+    arguments: list[str], stdout: int = subprocess.DEVNULL, /, **environment: str
+) -> Iterator[subprocess.Popen[bytes]]:
+    """Run `arguments` in the server directory until the block ends."""
     with subprocess.Popen(
-        arguments, cwd=SERVER_DIRECTORY, env=os.environ | environment, stdout=subprocess.DEVNULL
+        arguments, cwd=SERVER_DIRECTORY, env=os.environ | environment, stdout=stdout
     ) as process:
         try:
             yield process

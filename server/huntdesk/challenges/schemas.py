@@ -15,7 +15,7 @@ from huntdesk.pagination import PageQuery
 from huntdesk.schemas import RequestSchema, ResponseSchema
 
 Xp = Annotated[
-    int, Field(strict=True, ge=1, le=1000), override_message("XP must be a whole number, 1–1000")
+    int, Field(strict=True, ge=1, le=1000), override_message("Enter a whole number, 1–1000")
 ]
 
 

@@ -22,7 +22,7 @@ from huntdesk.schemas import CurrencyFields, RequestSchema, ResponseSchema
 Capacity = Annotated[
     int,
     Field(strict=True, ge=1, le=MAX_CAPACITY),
-    override_message(f"Capacity must be a whole number, 1–{MAX_CAPACITY:,}"),
+    override_message(f"Enter a whole number, 1–{MAX_CAPACITY:,}"),
 ]
 StaffIds = Annotated[list[UUID], Field(max_length=200)]
 
