@@ -1,5 +1,6 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
+  "locations",
   "announcements",
   "audit",
   "auth",
@@ -7,11 +8,11 @@ export const addTagTypes = [
   "health",
   "staff",
   "live",
-  "locations",
   "media",
-  "participantApi",
   "sales",
+  "participantApi",
   "shifts",
+  "telemetry",
   "participants",
 ] as const;
 const injectedRtkApi = api
@@ -20,6 +21,27 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      getDashboard: build.query<GetDashboardApiResponse, GetDashboardApiArg>({
+        query: (queryArg) => ({
+          url: `/analytics/locations`,
+          params: {
+            days: queryArg.days,
+          },
+        }),
+        providesTags: ["locations"],
+      }),
+      getLocationAnalytics: build.query<
+        GetLocationAnalyticsApiResponse,
+        GetLocationAnalyticsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/analytics/locations/${queryArg.locationId}`,
+          params: {
+            days: queryArg.days,
+          },
+        }),
+        providesTags: ["locations"],
+      }),
       listAnnouncements: build.query<
         ListAnnouncementsApiResponse,
         ListAnnouncementsApiArg
@@ -420,6 +442,19 @@ const injectedRtkApi = api
         }),
         providesTags: ["media"],
       }),
+      getOperations: build.query<GetOperationsApiResponse, GetOperationsApiArg>(
+        {
+          query: () => ({ url: `/operations` }),
+          providesTags: ["hunts", "sales", "staff"],
+        },
+      ),
+      getOperationsSummary: build.query<
+        GetOperationsSummaryApiResponse,
+        GetOperationsSummaryApiArg
+      >({
+        query: () => ({ url: `/operations/summary` }),
+        providesTags: ["hunts", "sales", "staff"],
+      }),
       redeemCode: build.mutation<RedeemCodeApiResponse, RedeemCodeApiArg>({
         query: (queryArg) => ({
           url: `/participant/redemptions`,
@@ -680,6 +715,29 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["hunts"],
       }),
+      recordTelemetry: build.mutation<
+        RecordTelemetryApiResponse,
+        RecordTelemetryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/telemetry`,
+          method: "POST",
+          body: queryArg.telemetryBatchRequest,
+        }),
+        invalidatesTags: ["telemetry"],
+      }),
+      getTelemetrySummary: build.query<
+        GetTelemetrySummaryApiResponse,
+        GetTelemetrySummaryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/telemetry/summary`,
+          params: {
+            days: queryArg.days,
+          },
+        }),
+        providesTags: ["telemetry"],
+      }),
       listParticipants: build.query<
         ListParticipantsApiResponse,
         ListParticipantsApiArg
@@ -757,6 +815,17 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export { injectedRtkApi as generatedApi };
+export type GetDashboardApiResponse =
+  /** status 200 Successful Response */ DashboardResponse;
+export type GetDashboardApiArg = {
+  days?: PeriodDays;
+};
+export type GetLocationAnalyticsApiResponse =
+  /** status 200 Successful Response */ LocationAnalyticsResponse;
+export type GetLocationAnalyticsApiArg = {
+  locationId: string;
+  days?: PeriodDays;
+};
 export type ListAnnouncementsApiResponse =
   /** status 200 Successful Response */ PageAnnouncementResponse;
 export type ListAnnouncementsApiArg = {
@@ -778,8 +847,8 @@ export type ListAuditEventsApiArg = {
   entityType?: string;
   entityId?: string | null;
   actorId?: string | null;
-  startDate?: string | null;
-  endDate?: string | null;
+  startDate?: string;
+  endDate?: string;
   timezone?: string;
 };
 export type SignInWithPasswordApiResponse =
@@ -979,6 +1048,12 @@ export type DownloadThumbnailApiArg = {
   completionId: string;
   token?: string;
 };
+export type GetOperationsApiResponse =
+  /** status 200 Successful Response */ OperationsResponse;
+export type GetOperationsApiArg = void;
+export type GetOperationsSummaryApiResponse =
+  /** status 200 Successful Response */ OperationsSummaryResponse;
+export type GetOperationsSummaryApiArg = void;
 export type RedeemCodeApiResponse =
   | /** status 200 Repeated request; the existing record */ RedemptionResponse
   | /** status 201 Successful Response */ RedemptionResponse;
@@ -1148,6 +1223,15 @@ export type DeleteStopApiResponse = unknown;
 export type DeleteStopApiArg = {
   stopId: string;
 };
+export type RecordTelemetryApiResponse = unknown;
+export type RecordTelemetryApiArg = {
+  telemetryBatchRequest: TelemetryBatchRequest;
+};
+export type GetTelemetrySummaryApiResponse =
+  /** status 200 Successful Response */ TelemetrySummaryResponse;
+export type GetTelemetrySummaryApiArg = {
+  days?: PeriodDays;
+};
 export type ListParticipantsApiResponse =
   /** status 200 Successful Response */ PageParticipantResponse;
 export type ListParticipantsApiArg = {
@@ -1191,6 +1275,104 @@ export type RevokeCompletionApiArg = {
   completionId: string;
   revokeCompletionRequest: RevokeCompletionRequest;
 };
+export type LocationFigures = {
+  currency: string;
+  visits: number;
+  completions: number;
+  revenueCents: number;
+  finisherCount: number;
+  avgCompletionMin: number | null;
+  locationId: string;
+  locationName: string;
+  currencyDecimals: number;
+};
+export type DailyCompletions = {
+  day: string;
+  completions: number;
+};
+export type TopStop = {
+  stopId: string;
+  title: string;
+  huntId: string;
+  huntName: string;
+  locationName: string;
+  completions: number;
+};
+export type DashboardResponse = {
+  startDate: string;
+  endDate: string;
+  items: LocationFigures[];
+  nextCursor: null;
+  daily: DailyCompletions[];
+  topStops: TopStop[];
+  updatedAt: string | null;
+};
+export type ErrorResponse = {
+  code: string;
+  message: string;
+  requestId: string;
+  fields?: {
+    [key: string]: string;
+  } | null;
+};
+export type PeriodDays = 7 | 30 | 90;
+export type PeriodFigures = {
+  startDate: string;
+  endDate: string;
+  visits: number;
+  completions: number;
+  revenueCents: number;
+  finisherCount: number;
+  avgCompletionMin: number | null;
+};
+export type DailyFigures = {
+  visits: number;
+  completions: number;
+  revenueCents: number;
+  finisherCount: number;
+  avgCompletionMin: number | null;
+  day: string;
+};
+export type HuntStatus =
+  "draft" | "published" | "live" | "paused" | "ended" | "archived";
+export type FunnelStop = {
+  stopId: string;
+  order: number;
+  title: string;
+  completedParticipantCount: number;
+};
+export type HuntFigures = {
+  visits: number;
+  completions: number;
+  revenueCents: number;
+  finisherCount: number;
+  avgCompletionMin: number | null;
+  huntId: string;
+  huntName: string;
+  status: HuntStatus;
+  startsAt: string;
+  endsAt: string;
+  funnel: FunnelStop[];
+};
+export type LocationAnalyticsResponse = {
+  startDate: string;
+  endDate: string;
+  currency: string;
+  visits: number;
+  completions: number;
+  revenueCents: number;
+  finisherCount: number;
+  avgCompletionMin: number | null;
+  locationId: string;
+  locationName: string;
+  timezone: string;
+  previousPeriod: PeriodFigures;
+  daily: DailyFigures[];
+  topStops: TopStop[];
+  hunts: HuntFigures[];
+  updatedAt: string | null;
+  currencyDecimals: number;
+};
 export type AnnouncementResponse = {
   id: string;
   message: string;
@@ -1200,14 +1382,6 @@ export type AnnouncementResponse = {
 export type PageAnnouncementResponse = {
   items: AnnouncementResponse[];
   nextCursor: string | null;
-};
-export type ErrorResponse = {
-  code: string;
-  message: string;
-  requestId: string;
-  fields?: {
-    [key: string]: string;
-  } | null;
 };
 export type CreateAnnouncementRequest = {
   message: string;
@@ -1305,8 +1479,6 @@ export type ReviewChallengeRequest = {
 export type HealthResponse = {
   status: "ok";
 };
-export type HuntStatus =
-  "draft" | "published" | "live" | "paused" | "ended" | "archived";
 export type HuntResponse = {
   currency: string;
   id: string;
@@ -1496,6 +1668,88 @@ export type UpdateLocationRequest = {
   timezone?: string | null;
   currency?: string | null;
 };
+export type ServiceStatus = {
+  name: "mysql" | "redis" | "worker";
+  isAvailable: boolean;
+  lastSeenAt: string | null;
+};
+export type PaymentMethod = "cash" | "card";
+export type SaleStatus = "pending" | "paid" | "failed" | "refunded";
+export type ConflictReason =
+  | "capacity_exceeded"
+  | "hunt_not_on_sale"
+  | "price_mismatch"
+  | "hunt_out_of_scope"
+  | "seller_mismatch";
+export type UnlockCodeStatus = "issued" | "redeemed" | "void";
+export type UnlockCodeResponse = {
+  id: string;
+  saleId: string;
+  huntId: string;
+  code: string;
+  status: UnlockCodeStatus;
+  redeemedAt: string | null;
+};
+export type SaleResponse = {
+  currency: string;
+  id: string;
+  huntId: string;
+  huntName: string;
+  locationId: string;
+  locationName: string;
+  timezone: string;
+  staffId: string;
+  sellerName: string;
+  quantity: number;
+  unitPriceCents: number;
+  amountCents: number;
+  refundedCents: number;
+  method: PaymentMethod;
+  tenderedCents: number | null;
+  paymentRef: string | null;
+  status: SaleStatus;
+  conflictReason: ConflictReason | null;
+  reservedUntil: string | null;
+  clientRef: string;
+  localDay: string;
+  createdAt: string;
+  codes: UnlockCodeResponse[];
+  currencyDecimals: number;
+  changeCents: number | null;
+};
+export type LinkType = "invitation" | "password_reset";
+export type FailedMail = {
+  id: string;
+  staffId: string;
+  staffName: string;
+  email: string;
+  type: LinkType;
+  failureReason: string;
+  attemptCount: number;
+  nextAttemptAt: string | null;
+  createdAt: string;
+};
+export type OperationsResponse = {
+  liveHuntCount: number;
+  suspendedHuntCount: number;
+  pendingReviewCount: number;
+  saleConflictCount: number;
+  failedMailCount: number;
+  services: ServiceStatus[];
+  liveHunts: HuntResponse[];
+  suspendedHunts: HuntResponse[];
+  pendingReviews: ChallengeResponse[];
+  saleConflicts: SaleResponse[];
+  failedMail: FailedMail[];
+};
+export type OperationsSummaryResponse = {
+  liveHuntCount: number;
+  suspendedHuntCount: number;
+  pendingReviewCount: number;
+  saleConflictCount: number;
+  failedMailCount: number;
+  services: ServiceStatus[];
+};
 export type RedemptionResponse = {
   participantToken: string;
   participant: ParticipantResponse;
@@ -1557,7 +1811,6 @@ export type MediaCompletionRequest = {
   challengeId: string;
   file: Blob;
 };
-export type PaymentMethod = "cash" | "card";
 export type DailySalesTotal = {
   saleCount: number;
   grossCents: number;
@@ -1594,49 +1847,6 @@ export type SalesReportResponse = {
   nextCursor: string | null;
   totals: CurrencySalesTotal[];
   locationTotals: LocationSalesTotal[];
-};
-export type SaleStatus = "pending" | "paid" | "failed" | "refunded";
-export type ConflictReason =
-  | "capacity_exceeded"
-  | "hunt_not_on_sale"
-  | "price_mismatch"
-  | "hunt_out_of_scope"
-  | "seller_mismatch";
-export type UnlockCodeStatus = "issued" | "redeemed" | "void";
-export type UnlockCodeResponse = {
-  id: string;
-  saleId: string;
-  huntId: string;
-  code: string;
-  status: UnlockCodeStatus;
-  redeemedAt: string | null;
-};
-export type SaleResponse = {
-  currency: string;
-  id: string;
-  huntId: string;
-  huntName: string;
-  locationId: string;
-  locationName: string;
-  timezone: string;
-  staffId: string;
-  sellerName: string;
-  quantity: number;
-  unitPriceCents: number;
-  amountCents: number;
-  refundedCents: number;
-  method: PaymentMethod;
-  tenderedCents: number | null;
-  paymentRef: string | null;
-  status: SaleStatus;
-  conflictReason: ConflictReason | null;
-  reservedUntil: string | null;
-  clientRef: string;
-  localDay: string;
-  createdAt: string;
-  codes: UnlockCodeResponse[];
-  currencyDecimals: number;
-  changeCents: number | null;
 };
 export type PageSaleResponse = {
   items: SaleResponse[];
@@ -1818,6 +2028,41 @@ export type UpdateStopRequest = {
   lng?: number | null;
   radiusM?: number | null;
 };
+export type AppPlatform = "ios" | "android" | "other";
+export type ErrorReport = {
+  errorType: string;
+  stack: string;
+};
+export type TelemetryBatchRequest = {
+  appVersion: string;
+  platform: AppPlatform;
+  screenViews?: string[];
+  errors?: ErrorReport[];
+};
+export type AppVersionUsage = {
+  appVersion: string;
+  platform: AppPlatform;
+  screenViewCount: number;
+  errorCount: number;
+  lastSeenDay: string;
+};
+export type ScreenUsage = {
+  screenName: string;
+  viewCount: number;
+};
+export type ErrorSummary = {
+  appVersion: string;
+  platform: AppPlatform;
+  errorType: string;
+  stack: string;
+  errorCount: number;
+  lastSeenDay: string;
+};
+export type TelemetrySummaryResponse = {
+  versions: AppVersionUsage[];
+  topScreens: ScreenUsage[];
+  topErrors: ErrorSummary[];
+};
 export type PageParticipantResponse = {
   items: ParticipantResponse[];
   nextCursor: string | null;
@@ -1893,6 +2138,8 @@ export type RevokeCompletionRequest = {
   reason: string;
 };
 export const {
+  useGetDashboardQuery,
+  useGetLocationAnalyticsQuery,
   useListAnnouncementsQuery,
   useCreateAnnouncementMutation,
   useListAuditEventsQuery,
@@ -1936,6 +2183,8 @@ export const {
   useUpdateLocationMutation,
   useDownloadPhotoQuery,
   useDownloadThumbnailQuery,
+  useGetOperationsQuery,
+  useGetOperationsSummaryQuery,
   useRedeemCodeMutation,
   useGetParticipantHuntQuery,
   useSubmitCompletionMutation,
@@ -1965,6 +2214,8 @@ export const {
   useGetStopQuery,
   useUpdateStopMutation,
   useDeleteStopMutation,
+  useRecordTelemetryMutation,
+  useGetTelemetrySummaryQuery,
   useListParticipantsQuery,
   useListStopProgressQuery,
   useListPhotosQuery,
