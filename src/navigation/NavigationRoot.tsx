@@ -1,7 +1,13 @@
-import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
+import { useRef } from "react";
 import { useColors, useIsDark } from "../context/PaletteContext";
 import { ProfileContext } from "../context/ProfileContext";
 import { useAppSelector } from "../store/hooks";
+import type { StackParams } from "../types/routes";
 import { accountScreens } from "./groups/accountScreens";
 import { directorScreens } from "./groups/directorScreens";
 import { huntScreens } from "./groups/huntScreens";
@@ -12,7 +18,14 @@ import { trackerScreens } from "./groups/trackerScreens";
 import RoleTabs from "./RoleTabs";
 import { Stack } from "./Stack";
 
-export default function NavigationRoot() {
+type Props = {
+  /** Called for the first screen, and then whenever another route gets the focus. */
+  onScreenChange?: (screenName: string) => void;
+};
+
+export default function NavigationRoot({ onScreenChange }: Props) {
+  const navigationRef = useNavigationContainerRef<StackParams>();
+  const routeKeyRef = useRef<string>(undefined);
   const profile = useAppSelector((state) => state.auth.profile);
   const { background } = useColors();
   const theme = {
@@ -20,10 +33,24 @@ export default function NavigationRoot() {
     dark: useIsDark(),
     colors: { ...DefaultTheme.colors, background },
   };
+
+  function reportScreenChange(): void {
+    const route = navigationRef.getCurrentRoute();
+    if (route && route.key !== routeKeyRef.current) {
+      routeKeyRef.current = route.key;
+      onScreenChange?.(route.name);
+    }
+  }
+
   return (
     // The key unmounts every screen of the previous user in the render that removes the profile.
     <ProfileContext key={profile?.id} value={profile}>
-      <NavigationContainer theme={theme}>
+      <NavigationContainer
+        ref={navigationRef}
+        theme={theme}
+        onReady={reportScreenChange}
+        onStateChange={reportScreenChange}
+      >
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {profile ? (
             <>

@@ -1,0 +1,30 @@
+import Button from "../../../components/ui/Button";
+import { useConfirmation } from "../../../context/ConfirmationContext";
+import { signOut } from "../../../store/authActions";
+import { useAppDispatch } from "../../../store/hooks";
+
+export default function SignOutButton() {
+  const dispatch = useAppDispatch();
+  const requestConfirmation = useConfirmation();
+
+  async function confirmSignOut(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: "Sign out?",
+      message: "You'll need a connection to sign in again.",
+      confirmLabel: "Sign out",
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await dispatch(signOut());
+    }
+  }
+
+  return (
+    <Button
+      label="Sign out"
+      icon="log-out-outline"
+      variant="secondaryDanger"
+      onPress={confirmSignOut}
+    />
+  );
+}
