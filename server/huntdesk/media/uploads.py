@@ -3,6 +3,7 @@
 import subprocess
 import sys
 from collections.abc import AsyncIterator
+from contextlib import ExitStack
 from uuid import UUID, uuid4
 
 from fastapi import Depends, UploadFile
@@ -70,15 +71,21 @@ def begin_photo_attempt(session: Session, participant_id: UUID, challenge_id: UU
 
 
 def commit_photo_completion(
-    participant_id: UUID, challenge_id: UUID, file_name: str
+    participant_id: UUID, challenge_id: UUID, jpeg: bytes
 ) -> tuple[CompletionResponse, bool]:
-    with begin_transaction() as session:
-        attempt = begin_photo_attempt(session, participant_id, challenge_id)
-        if attempt.completion_id:
-            return get_completion(session, attempt.completion_id), False
-        completion = create_completion(session, attempt, file_name)
-        enqueue_after_commit(session, create_thumbnail.s(file_name))
-        return completion, True
+    file_name = f"{uuid4().hex}.jpg"
+    write_file_atomically(get_photo_path(file_name), jpeg)
+    with ExitStack() as cleanup:
+        cleanup.callback(get_photo_path(file_name).unlink)
+        with begin_transaction() as session:
+            attempt = begin_photo_attempt(session, participant_id, challenge_id)
+            if attempt.completion_id:
+                return get_completion(session, attempt.completion_id), False
+            completion = create_completion(session, attempt, file_name)
+            enqueue_after_commit(session, create_thumbnail.s(file_name))
+            # Keep the file from here on: a commit whose reply is lost may have succeeded.
+            cleanup.pop_all()
+    return completion, True
 
 
 def submit_photo(
@@ -92,14 +99,4 @@ def submit_photo(
         attempt = begin_photo_attempt(session, participant_id, challenge_id)
         if attempt.completion_id:
             return get_completion(session, attempt.completion_id), False
-    photo_path = get_photo_path(f"{uuid4().hex}.jpg")
-    write_file_atomically(photo_path, convert_photo(upload))
-    is_created = False
-    try:
-        completion, is_created = commit_photo_completion(
-            participant_id, challenge_id, photo_path.name
-        )
-    finally:
-        if not is_created:
-            photo_path.unlink()
-    return completion, is_created
+    return commit_photo_completion(participant_id, challenge_id, convert_photo(upload))

@@ -9,12 +9,13 @@ from httpx2 import Client
 from websockets import ConnectionClosed
 from websockets.sync.client import connect
 
-from dev.processes import find_free_port, is_port_open, run_api_process, run_process, wait_until
+from dev.processes import find_free_port, run_api_process, wait_until
 from huntdesk.live.hub import MAX_QUEUED_MESSAGES
 from huntdesk.live.publisher import get_channel
 from huntdesk.redis_client import get_redis
 from tests.support.images import build_photo
 from tests.support.participants import ParticipantClient
+from tests.support.redis_server import run_redis
 
 RECEIVE_TIMEOUT_SECONDS = 30
 
@@ -92,14 +93,6 @@ def test_stalled_watcher_is_closed_while_another_receives_everything(api_urls, o
 
         assert received_indexes == list(range(message_count))
         assert receive_close_code(stalled_websocket) == 1013
-
-
-@contextmanager
-def run_redis(port):
-    arguments = ["redis-server", "--bind", "127.0.0.1", "--port", str(port), "--save", ""]
-    with run_process(arguments) as process:
-        wait_until(lambda: is_port_open(port))
-        yield process
 
 
 @pytest.fixture(scope="module")
