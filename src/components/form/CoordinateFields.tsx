@@ -44,8 +44,8 @@ export default function CoordinateFields({
   radiusM,
 }: Props) {
   const { MapView } = useDependencies();
-  const lat = useFormField<string>("lat");
-  const lng = useFormField<string>("lng");
+  const lat = useFormField<string>("lat", "Latitude");
+  const lng = useFormField<string>("lng", "Longitude");
   const pin = parseCoordinates(lat.value, lng.value);
   const [region, setRegion] = useState(() =>
     getEnclosingRegion(pin ? [pin] : defaultPoints),

@@ -13,7 +13,9 @@ export default function FieldErrorSummary() {
   return field ? (
     <Notice
       tone="danger"
-      message={`${field.data?.label}: ${getVisibleError(field)}`}
+      message={[field.data?.label, getVisibleError(field)]
+        .filter(Boolean)
+        .join(": ")}
     />
   ) : null;
 }

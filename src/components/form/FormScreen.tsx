@@ -10,6 +10,7 @@ import Notice from "../ui/Notice";
 import Screen, { type ScreenProps } from "../ui/Screen";
 import ApiForm, { type ApiFormOptions } from "./ApiForm";
 import DiscardGuard from "./DiscardGuard";
+import FieldErrorSummary from "./FieldErrorSummary";
 import FormErrorNotice from "./FormErrorNotice";
 import { ReadOnlyContext } from "./ReadOnlyContext";
 
@@ -103,6 +104,7 @@ export default function FormScreen<Values extends object, Result>(
     return (
       <>
         <FormErrorNotice />
+        <FieldErrorSummary />
         <ButtonRow>
           {submissions.map((submission) => (
             <Button

@@ -24,7 +24,7 @@ export function getVisibleError(
   return state.submitFailed ? (state.error ?? serverError) : undefined;
 }
 
-/** The control that edits the field passes `label`, which FieldErrorSummary shows. */
+/** FieldErrorSummary shows the `label` of the first call for `name`. */
 export function useFormField<Value>(
   name: string,
   label?: string,

@@ -16,7 +16,7 @@ type Props = {
 };
 
 export default function HuntFields({ hunt, locations }: Props) {
-  const locationId = useFormField<string>("locationId").value;
+  const locationId = useFormField<string>("locationId", "Location").value;
   const location = locations.find(({ id }) => id === locationId);
   const status = hunt?.status ?? "draft";
   const activeConcierges = useListConciergesQuery().data?.items ?? [];
