@@ -18,8 +18,8 @@ from pydantic import (
 from huntdesk.models.base import LONG_TEXT_LENGTH, SHORT_TEXT_LENGTH
 
 # Excludes the characters that delimit addresses in a mail header.
-EMAIL_PART = r"""[^\s\x00-\x1f@<>()\[\],;:"\\]+"""
-EMAIL_PATTERN = re.compile(rf"{EMAIL_PART}@{EMAIL_PART}\.{EMAIL_PART}")
+EMAIL_ATOM = r"""[^\s.@<>()\[\],;:"\\]+"""
+EMAIL_PATTERN = re.compile(rf"{EMAIL_ATOM}(\.{EMAIL_ATOM})*@{EMAIL_ATOM}(\.{EMAIL_ATOM})+")
 
 
 def override_message(message: str) -> WrapValidator:
@@ -34,8 +34,10 @@ def override_message(message: str) -> WrapValidator:
     return WrapValidator(validate_value)
 
 
-def normalize_email(email: str) -> str:
-    if not EMAIL_PATTERN.fullmatch(email):
+def normalize_email(text: str) -> str:
+    # An address that is pasted from a contact card often has invisible format characters.
+    email = "".join(character for character in text if unicodedata.category(character) != "Cf")
+    if not (email.isprintable() and EMAIL_PATTERN.fullmatch(email)):
         raise ValueError("Enter an email address, such as name@example.com")
     return unicodedata.normalize("NFC", email.lower())
 
