@@ -2,12 +2,13 @@
 
 from uuid import UUID
 
-from sqlalchemy import Integer, Label, cast, func, select
+from sqlalchemy import Label, func, select
 from sqlalchemy.orm import Session
 
 from huntdesk.models.base import CURRENT_TIME
 from huntdesk.models.hunts import Hunt
 from huntdesk.models.sales import Sale, UnlockCode, UnlockCodeStatus
+from huntdesk.money import build_integer_sum
 
 MAX_CAPACITY = 5000
 
@@ -18,7 +19,7 @@ VALID_CODE_COUNT = (
     .scalar_subquery()
 )
 RESERVED_TICKET_COUNT = (
-    select(cast(func.coalesce(func.sum(Sale.quantity), 0), Integer))
+    select(build_integer_sum(Sale.quantity))
     .where(Sale.hunt_id == Hunt.id, Sale.reserved_until > CURRENT_TIME)
     .correlate(Hunt)
     .scalar_subquery()

@@ -37,10 +37,14 @@ def create_hunt(session: Session, staff: AuthenticatedStaff, request: CreateHunt
     return hunt
 
 
+def has_sales(session: Session, hunt_id: UUID) -> bool:
+    return session.scalars(select(exists().where(Sale.hunt_id == hunt_id))).one()
+
+
 def check_hunt_changes(session: Session, hunt: Hunt, changes: dict[str, Any]) -> None:
     is_draft = hunt.status == HuntStatus.DRAFT
-    if "location_id" in changes and not is_draft:
-        message = "The location can't change after publishing"
+    if "location_id" in changes and (not is_draft or has_sales(session, hunt.id)):
+        message = "The location can't change after publishing or a sale"
         raise FieldConflictError("location_fixed", "locationId", message)
     if "starts_at" in changes and hunt.status in (HuntStatus.LIVE, HuntStatus.PAUSED):
         message = "The start can't change once the hunt has begun"
@@ -74,7 +78,7 @@ def update_hunt(
 
 def delete_hunt(session: Session, staff: AuthenticatedStaff, hunt_id: UUID) -> None:
     hunt = lock_visible_hunt(session, staff, hunt_id)
-    if session.scalar(select(exists().where(Sale.hunt_id == hunt_id))):
+    if has_sales(session, hunt_id):
         raise ConflictError("hunt_has_sales", "A hunt with sales can't be deleted")
     record_hunt_change(session, staff, hunt, "hunt.deleted")
     session.delete(hunt)

@@ -136,6 +136,14 @@ def test_location_is_fixed_after_draft(director, location):
     assert get_error(director.patch(f"/hunts/{hunt.id}", changes)) == (409, "location_fixed")
 
 
+def test_location_of_draft_with_a_conflict_sale_is_fixed(director, location):
+    hunt = create_hunt(location, "draft")
+    create_sale(hunt, stored_status="pending", conflict_reason="hunt_not_on_sale")
+    changes = {"version": 1, "locationId": str(create_location().id)}
+
+    assert get_error(director.patch(f"/hunts/{hunt.id}", changes)) == (409, "location_fixed")
+
+
 @pytest.mark.parametrize(("minutes", "expected_status"), [(0, 200), (1, 409)])
 def test_starts_at_is_fixed_once_live(operator, location, minutes, expected_status):
     hunt = create_hunt(location, "live")
