@@ -1,4 +1,4 @@
-import axios, { type AxiosRequestConfig } from "axios";
+import axios, { isAxiosError, type AxiosRequestConfig } from "axios";
 import type { Tokens, TokenStorage } from "../../types/dependencies";
 import { createTokenManager, type TokenManager } from "../auth/tokenManager";
 import {
@@ -14,6 +14,8 @@ export type HttpRequest = {
   params?: object;
   body?: unknown;
   responseType?: AxiosRequestConfig["responseType"];
+  /** Replaces REQUEST_TIMEOUT_MS. */
+  timeoutMs?: number;
   /** Sends no access token. Routes under /auth/ never get one. */
   isAnonymous?: boolean;
 };
@@ -33,6 +35,16 @@ type Options = {
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
+/** With responseType "blob", axios leaves the JSON body of an error response as a Blob. */
+async function decodeBlobErrorBody(error: unknown): Promise<void> {
+  if (isAxiosError(error) && error.response?.data instanceof Blob) {
+    // React Native's Blob has no text(). A body that is not JSON comes from a proxy.
+    error.response.data = await new Response(error.response.data)
+      .json()
+      .catch(() => null);
+  }
+}
+
 export function createHttpClient({
   apiUrl,
   tokenStorage,
@@ -49,7 +61,7 @@ export function createHttpClient({
   );
 
   async function sendOnce<Body>(
-    { url, method, params, body, responseType }: HttpRequest,
+    { url, method, params, body, responseType, timeoutMs }: HttpRequest,
     tokens?: Tokens,
   ): Promise<Body> {
     try {
@@ -61,6 +73,7 @@ export function createHttpClient({
         method,
         params,
         responseType,
+        timeout: timeoutMs,
         headers,
         data: body,
       });
@@ -71,6 +84,7 @@ export function createHttpClient({
       onReachabilityChange(true);
       return response.data;
     } catch (cause) {
+      await decodeBlobErrorBody(cause);
       const error = convertToApiError(cause);
       onReachabilityChange(!isServerUnreachable(error));
       throw error;
