@@ -11,6 +11,12 @@ export const fonts = {
 
 export const textVariants = {
   display: { fontFamily: fonts.bold, fontSize: 32, lineHeight: 40 },
+  code: {
+    fontFamily: fonts.bold,
+    fontSize: 28,
+    lineHeight: 36,
+    letterSpacing: 2,
+  },
   title: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 28 },
   heading: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 24 },
   strong: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 22 },
