@@ -21,6 +21,9 @@ export function createDependencies(overrides = {}) {
     apiUrl: "https://api.huntdesk.example",
     appVersion: "1.2.3",
     tokenStorage: createTokenStorage(),
+    cardReader: {
+      start: jest.fn(async () => ({ outcome: "paid", paymentRef: "SLIP-1" })),
+    },
     MapView: (props) => <View testID="map" {...props} />,
     DateTimePicker: (props) => <View testID="date-time-picker" {...props} />,
     requestLocationPermission: jest.fn(async () => false),

@@ -1,8 +1,10 @@
 /// <reference lib="dom" />
 import { version } from "../../package.json";
+import { createExternalTerminalCardReader } from "../../src/components/sales/ExternalTerminalCardReader";
 import type { AppDependencies } from "../../src/types/dependencies";
 import PreviewDateTimePicker from "./PreviewDateTimePicker";
 import PreviewMap from "./PreviewMap";
+import { createScriptedCardReader } from "./scriptedCardReader";
 
 const TOKENS_KEY = "tokens";
 
@@ -24,6 +26,7 @@ export const previewDependencies: AppDependencies = {
       localStorage.setItem(TOKENS_KEY, JSON.stringify(tokens)),
     clearTokens: async () => localStorage.removeItem(TOKENS_KEY),
   },
+  cardReader: createScriptedCardReader(createExternalTerminalCardReader()),
   MapView: PreviewMap,
   DateTimePicker: PreviewDateTimePicker,
   requestLocationPermission: async () => false,

@@ -1,9 +1,12 @@
+import CardPaymentHost from "./CardPaymentHost";
 import { useConnectionTracking } from "./useConnectionTracking";
 import { useProfileSync } from "./useProfileSync";
+import { useSaleQueueReplay } from "./useSaleQueueReplay";
 
-/** Runs the hooks that last as long as the app. */
+/** Runs the work that lasts as long as the app. */
 export default function BackgroundTasks() {
   useConnectionTracking();
   useProfileSync();
-  return null;
+  useSaleQueueReplay();
+  return <CardPaymentHost />;
 }

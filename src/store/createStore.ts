@@ -10,7 +10,11 @@ import type { AppDispatch, AppState, Services } from "./types";
 
 export type AppStore = Store<AppState> & { dispatch: AppDispatch };
 
-export function createStore({ apiUrl, tokenStorage }: AppDependencies): {
+export function createStore({
+  apiUrl,
+  tokenStorage,
+  cardReader,
+}: AppDependencies): {
   store: AppStore;
   persistor: Persistor;
 } {
@@ -22,6 +26,7 @@ export function createStore({ apiUrl, tokenStorage }: AppDependencies): {
         store.dispatch(setOnline(isReachable)),
       onAccessLost: (error) => store.dispatch(clearSignIn(error.message)),
     }),
+    cardReader,
   };
   const store: AppStore = configureStore({
     reducer: createRootReducer(),

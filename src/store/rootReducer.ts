@@ -6,6 +6,7 @@ import { authSlice } from "./authSlice";
 import { connectionSlice } from "./connectionSlice";
 import { preferencesSlice } from "./preferencesSlice";
 import { selectPersistedQueries } from "./readCache";
+import { saleQueueSlice } from "./saleQueueSlice";
 
 type ApiState = ReturnType<typeof baseApi.reducer>;
 
@@ -36,5 +37,7 @@ export function createRootReducer() {
       preferencesSlice.reducer,
     ),
     connection: connectionSlice.reducer,
+    // Has its own storage, because redux-persist does not report a failed write.
+    saleQueue: saleQueueSlice.reducer,
   });
 }

@@ -4,10 +4,11 @@ import type {
   UnknownAction,
 } from "@reduxjs/toolkit";
 import type { HttpClient } from "../services/data/httpClient";
+import type { CardReader } from "../types/dependencies";
 import type { createRootReducer } from "./rootReducer";
 
 /** The extra argument of every thunk. */
-export type Services = { httpClient: HttpClient };
+export type Services = { httpClient: HttpClient; cardReader: CardReader };
 
 export type AppState = ReturnType<ReturnType<typeof createRootReducer>>;
 export type AppDispatch = ThunkDispatch<AppState, Services, UnknownAction>;

@@ -1,4 +1,5 @@
 import type { ComponentType, ReactElement } from "react";
+import type { Currency } from "../utils/money";
 
 export type Tokens = { accessToken: string; refreshToken: string };
 
@@ -40,6 +41,17 @@ export type DateTimePickerProps = {
   onClose: () => void;
 };
 
+export type CardResult =
+  | { outcome: "paid"; paymentRef: string }
+  | { outcome: "declined" | "cancelled" };
+
+export type CardReader = {
+  /** Takes one payment. Rejects only if its outcome is unknown, and the seller is then asked. */
+  start: (amountCents: number, currency: Currency) => Promise<CardResult>;
+  /** The reader's own user interface, which the app keeps mounted. */
+  Prompt?: ComponentType;
+};
+
 export type HapticEvent = "reorder" | "success" | "refusal";
 
 /** Everything that needs a phone. index.js passes the native implementations. */
@@ -47,6 +59,7 @@ export type AppDependencies = {
   apiUrl: string;
   appVersion: string;
   tokenStorage: TokenStorage;
+  cardReader: CardReader;
   /** Null when no Maps key is configured. */
   MapView: ComponentType<MapViewProps> | null;
   DateTimePicker: ComponentType<DateTimePickerProps>;
