@@ -3,6 +3,7 @@ import type { DateTimePickerProps } from "../../src/types/dependencies";
 
 export default function PreviewDateTimePicker({
   value,
+  isDateOnly,
   isDark,
   onChange,
 }: DateTimePickerProps) {
@@ -11,6 +12,21 @@ export default function PreviewDateTimePicker({
     padding: spacing.md,
     borderRadius: radii.md,
   };
+  if (isDateOnly) {
+    const [day, time] = value.split("T");
+    return (
+      <input
+        type="date"
+        aria-label="Date"
+        defaultValue={day}
+        onChange={({ target }) =>
+          target.value && onChange(`${target.value}T${time}`)
+        }
+        max="9999-12-31"
+        style={style}
+      />
+    );
+  }
   return (
     <input
       type="datetime-local"

@@ -36,6 +36,8 @@ export type MapViewProps = {
 /** Mounted while open. Values are wall-clock times with no zone, as "2027-03-20T10:00". */
 export type DateTimePickerProps = {
   value: string;
+  /** Asks for no time of day, and keeps that of `value`. */
+  isDateOnly?: boolean;
   isDark: boolean;
   onChange: (value: string) => void;
   onClose: () => void;

@@ -7,7 +7,7 @@ import {
   type Instant,
 } from "./timeZones";
 
-function splitWallTime(wallTime: string): { day: string; time: string } {
+export function splitWallTime(wallTime: string): { day: string; time: string } {
   const [day = "", time = ""] = wallTime.split("T");
   return { day, time };
 }

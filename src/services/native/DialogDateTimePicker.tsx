@@ -11,6 +11,7 @@ type Dialog = { mode: "date" | "time"; value: Date };
  */
 export default function DialogDateTimePicker({
   value,
+  isDateOnly,
   onChange,
   onClose,
 }: DateTimePickerProps) {
@@ -22,7 +23,7 @@ export default function DialogDateTimePicker({
   // Reopening a dialog resets its selection, so the effect must not depend on the callbacks.
   const closePicker = useEffectEvent(onClose);
   const acceptDate = useEffectEvent((date: Date) => {
-    if (dialog.mode === "date") {
+    if (dialog.mode === "date" && !isDateOnly) {
       setDialog({ mode: "time", value: date });
     } else {
       onChange(formatUtcWallTime(date));

@@ -6,12 +6,13 @@ import { formatUtcWallTime, parseUtcWallTime } from "../../utils/timeZones";
 /** The iOS picker. It runs in UTC, so the device's zone cannot shift the wall-clock time. */
 export default function InlineDateTimePicker({
   value,
+  isDateOnly,
   isDark,
   onChange,
 }: DateTimePickerProps) {
   return (
     <DateTimePicker
-      mode="datetime"
+      mode={isDateOnly ? "date" : "datetime"}
       display="inline"
       timeZoneName="UTC"
       value={parseUtcWallTime(value)}
