@@ -1,6 +1,5 @@
 """Builds one location's analytics from the daily tables."""
 
-from itertools import chain
 from uuid import UUID
 
 from sqlalchemy import JSON, func, select
@@ -23,6 +22,7 @@ from huntdesk.analytics.schemas import (
     PeriodFigures,
 )
 from huntdesk.errors import NotFoundError
+from huntdesk.json_rows import build_json_row
 from huntdesk.models.analytics import DailyHuntStat, DailyStopStat, PeriodTopStop
 from huntdesk.models.hunts import Hunt
 from huntdesk.models.locations import Location
@@ -46,13 +46,12 @@ STOP_TOTALS = (
     .group_by(DailyStopStat.stop_id)
     .subquery()
 )
-FUNNEL_STOP_FIELDS = {
-    "stop_id": Stop.id,
-    "order": Stop.order,
-    "title": Stop.title,
-    "completed_participant_count": func.coalesce(STOP_TOTALS.c.participant_count, 0),
-}
-FUNNEL_STOP_OBJECT = func.json_object(*chain.from_iterable(FUNNEL_STOP_FIELDS.items()))
+FUNNEL_STOP_OBJECT = build_json_row(
+    Stop.id.label("stop_id"),
+    Stop.order.label("order"),
+    Stop.title,
+    func.coalesce(STOP_TOTALS.c.participant_count, 0).label("completed_participant_count"),
+)
 # One JSON array for each hunt, because the driver decodes it much faster than a row for each stop.
 FUNNEL = (
     select(func.coalesce(func.json_arrayagg(FUNNEL_STOP_OBJECT), func.json_array(), type_=JSON))
