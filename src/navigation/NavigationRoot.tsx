@@ -4,16 +4,17 @@ import {
   useNavigationContainerRef,
 } from "@react-navigation/native";
 import { useRef } from "react";
+import { useLinkHandling } from "../app/useLinkHandling";
 import { useColors, useIsDark } from "../context/PaletteContext";
 import { ProfileContext } from "../context/ProfileContext";
 import { useAppSelector } from "../store/hooks";
 import type { StackParams } from "../types/routes";
-import { accountScreens } from "./groups/accountScreens";
+import { accountScreens, companyScreens } from "./groups/accountScreens";
 import { directorScreens } from "./groups/directorScreens";
 import { huntScreens } from "./groups/huntScreens";
 import { registerScreens } from "./groups/registerScreens";
 import { salesScreens } from "./groups/salesScreens";
-import { signedOutScreens } from "./groups/signedOutScreens";
+import { linkScreens, signedOutScreens } from "./groups/signedOutScreens";
 import { trackerScreens } from "./groups/trackerScreens";
 import RoleTabs from "./RoleTabs";
 import { Stack } from "./Stack";
@@ -27,12 +28,14 @@ export default function NavigationRoot({ onScreenChange }: Props) {
   const navigationRef = useNavigationContainerRef<StackParams>();
   const routeKeyRef = useRef<string>(undefined);
   const profile = useAppSelector((state) => state.auth.profile);
+  const isDirector = profile?.role === "director";
   const { background } = useColors();
   const theme = {
     ...DefaultTheme,
     dark: useIsDark(),
     colors: { ...DefaultTheme.colors, background },
   };
+  useLinkHandling(navigationRef);
 
   function reportScreenChange(): void {
     const route = navigationRef.getCurrentRoute();
@@ -60,11 +63,13 @@ export default function NavigationRoot({ onScreenChange }: Props) {
               {registerScreens}
               {salesScreens}
               {accountScreens}
-              {directorScreens}
+              {isDirector && companyScreens}
+              {isDirector && directorScreens}
             </>
           ) : (
             signedOutScreens
           )}
+          {linkScreens}
         </Stack.Navigator>
       </NavigationContainer>
     </ProfileContext>

@@ -1,3 +1,4 @@
+import { convertToApiError } from "../services/data/apiError";
 import {
   generatedApi,
   type OwnProfileResponse,
@@ -6,16 +7,21 @@ import type { Tokens } from "../types/dependencies";
 import { signedIn, signedOut } from "./authSlice";
 import type { AppThunk } from "./types";
 
-/** Stores `tokens` and loads the profile. Rejects if the account has no staff access. */
+/** Replaces the current sign-in with `tokens`. Rejects, signed out, if the profile fails to load. */
 export function completeSignIn(tokens: Tokens): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { httpClient }) => {
-    await dispatch(clearSignIn(null));
+    await dispatch(signOut());
     await httpClient.tokenManager.setTokens(tokens);
-    dispatch(
-      signedIn(
-        await httpClient.sendRequest<OwnProfileResponse>({ url: "/me" }),
-      ),
-    );
+    try {
+      dispatch(
+        signedIn(
+          await httpClient.sendRequest<OwnProfileResponse>({ url: "/me" }),
+        ),
+      );
+    } catch (error) {
+      await dispatch(clearSignIn(convertToApiError(error).message));
+      throw error;
+    }
   };
 }
 

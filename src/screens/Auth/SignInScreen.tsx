@@ -1,7 +1,7 @@
 import ApiForm from "../../components/form/ApiForm";
+import EmailField from "../../components/form/EmailField";
 import FormErrorNotice from "../../components/form/FormErrorNotice";
 import PasswordField from "../../components/form/PasswordField";
-import TextField from "../../components/form/TextField";
 import { validateRequired } from "../../components/form/validators";
 import Button from "../../components/ui/Button";
 import ErrorNotice from "../../components/ui/ErrorNotice";
@@ -12,11 +12,14 @@ import {
 import { completeSignIn } from "../../store/authActions";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
 import AuthLayout from "./components/AuthLayout";
+import ForgotPasswordButton from "./components/ForgotPasswordButton";
+import { useNextFieldFocus } from "./useNextFieldFocus";
 
 export default function SignInScreen() {
   const dispatch = useAppDispatch();
   const signOutMessage = useAppSelector((state) => state.auth.signOutMessage);
   const [signInWithPassword] = useSignInWithPasswordMutation();
+  const { returnKeyProps, nextFieldRef } = useNextFieldFocus();
 
   async function submitCredentials(loginRequest: LoginRequest): Promise<void> {
     await dispatch(
@@ -33,26 +36,21 @@ export default function SignInScreen() {
       })}
       onSubmit={submitCredentials}
     >
-      {({ handleSubmit, submitting, submitFailed }) => (
+      {({ handleSubmit, submitting, submitFailed, values }) => (
         <AuthLayout title="Sign in">
           {!submitFailed && !submitting && (
             <ErrorNotice message={signOutMessage ?? undefined} />
           )}
-          <TextField
-            name="email"
-            label="Email"
-            inputMode="email"
-            autoComplete="username"
-            autoCapitalize="none"
-            autoCorrect={false}
-          />
+          <EmailField autoComplete="username" {...returnKeyProps} />
           <PasswordField
+            ref={nextFieldRef}
             name="password"
             label="Password"
             autoComplete="current-password"
             returnKeyType="go"
             onSubmitEditing={() => handleSubmit()}
           />
+          <ForgotPasswordButton email={values?.email ?? ""} />
           <FormErrorNotice />
           <Button label="Sign in" isBusy={submitting} onPress={handleSubmit} />
         </AuthLayout>

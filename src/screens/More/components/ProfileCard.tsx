@@ -6,7 +6,7 @@ import { useProfile } from "../../../context/ProfileContext";
 import { fixedColors } from "../../../theme/colors";
 import { layout } from "../../../theme/layout";
 import { radii, spacing } from "../../../theme/metrics";
-import { STAFF_ROLES } from "../../../utils/staffRoles";
+import { STAFF_ROLES } from "../../../services/data/staffRoles";
 
 export default function ProfileCard() {
   const { name, email, role } = useProfile();

@@ -1,4 +1,4 @@
-import type { StaffRole } from "../services/data/generatedApi";
+import type { StaffRole } from "./generatedApi";
 
 export const STAFF_ROLES: Record<
   StaffRole,
