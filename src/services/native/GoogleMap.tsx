@@ -1,4 +1,4 @@
-import { Fragment, useMemo } from "react";
+import { Fragment } from "react";
 import { StyleSheet } from "react-native";
 import MapView, {
   Circle,
@@ -15,22 +15,13 @@ const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 /** Mounting it without a Maps key crashes the app. */
 export default function GoogleMap({
-  region: { lat, lng, latDelta, lngDelta },
+  region,
   markers,
   isDark,
   showsUserLocation,
   onSelectCoordinates,
 }: MapViewProps) {
   const colorScheme = isDark ? "dark" : "light";
-  const region = useMemo(
-    () => ({
-      latitude: lat,
-      longitude: lng,
-      latitudeDelta: latDelta,
-      longitudeDelta: lngDelta,
-    }),
-    [lat, lng, latDelta, lngDelta],
-  );
 
   function selectCoordinates({ nativeEvent }: CoordinateEvent): void {
     const { latitude, longitude } = nativeEvent.coordinate;
@@ -43,7 +34,13 @@ export default function GoogleMap({
       key={colorScheme}
       userInterfaceStyle={colorScheme}
       provider={PROVIDER_GOOGLE}
-      region={region}
+      // React Native compares it by value, so a render does not undo the user's panning.
+      region={{
+        latitude: region.lat,
+        longitude: region.lng,
+        latitudeDelta: region.latDelta,
+        longitudeDelta: region.lngDelta,
+      }}
       showsUserLocation={showsUserLocation}
       showsMyLocationButton={showsUserLocation}
       pitchEnabled={false}

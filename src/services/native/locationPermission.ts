@@ -22,22 +22,27 @@ function getLocationPermissions(): Permission[] {
       ];
 }
 
-function isAnyGranted(statuses: Record<string, PermissionStatus>): boolean {
-  return Object.values(statuses).includes(RESULTS.GRANTED);
+function includesStatus(
+  statuses: Record<string, PermissionStatus>,
+  status: PermissionStatus,
+): boolean {
+  return Object.values(statuses).includes(status);
 }
 
 /** Never rejects. After one refusal, only the system settings can grant the permission. */
 export async function requestLocationPermission(): Promise<boolean> {
   const permissions = getLocationPermissions();
   try {
-    if (isAnyGranted(await checkMultiple(permissions))) {
+    if (includesStatus(await checkMultiple(permissions), RESULTS.GRANTED)) {
       return true;
     }
     if ((await AsyncStorage.getItem(REFUSAL_KEY)) !== null) {
       return false;
     }
-    const isGranted = isAnyGranted(await requestMultiple(permissions));
-    if (!isGranted) {
+    const statuses = await requestMultiple(permissions);
+    const isGranted = includesStatus(statuses, RESULTS.GRANTED);
+    // With UNAVAILABLE, the system showed no prompt.
+    if (!isGranted && !includesStatus(statuses, RESULTS.UNAVAILABLE)) {
       await AsyncStorage.setItem(REFUSAL_KEY, "true");
     }
     return isGranted;
