@@ -106,7 +106,7 @@ def add_completions(
     session: Session, activity: Activity, hunt_id: UUID, participant_ids: Sequence[UUID]
 ) -> None:
     statement = select(Completion.stop_id, Completion.completed_at).where(
-        Completion.participant_id.in_(participant_ids), IS_ACTIVE
+        Completion.hunt_id == hunt_id, IS_ACTIVE, Completion.participant_id.in_(participant_ids)
     )
     for stop_id, completed_at in session.execute(statement):
         day = get_local_day(completed_at, activity.location.timezone)

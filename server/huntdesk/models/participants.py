@@ -48,6 +48,7 @@ class Completion(Base):
             "stop_id",
             "participant_id",
             "challenge_id",
+            "completed_at",
         ),
         TABLE_OPTIONS,
     )

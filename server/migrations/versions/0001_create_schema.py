@@ -802,7 +802,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_completions_stop_progress",
         "completions",
-        ["hunt_id", "is_active", "stop_id", "participant_id", "challenge_id"],
+        ["hunt_id", "is_active", "stop_id", "participant_id", "challenge_id", "completed_at"],
         unique=False,
     )
     op.create_table(
