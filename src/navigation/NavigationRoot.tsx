@@ -54,7 +54,10 @@ export default function NavigationRoot({ onScreenChange }: Props) {
         onReady={reportScreenChange}
         onStateChange={reportScreenChange}
       >
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator
+          // On iOS, each native screen overrides the style of <StatusBar>.
+          screenOptions={{ headerShown: false, statusBarStyle: "light" }}
+        >
           {profile ? (
             <>
               <Stack.Screen name="Tabs" component={RoleTabs} />
