@@ -28,6 +28,12 @@ describe("InlineDateTimePicker", () => {
     });
   });
 
+  test("shows no time with isDateOnly", async () => {
+    await screen.rerender(<InlineDateTimePicker {...PROPS} isDateOnly />);
+
+    expect(screen.getByTestId("picker")).toHaveProp("mode", "date");
+  });
+
   test("reports a selection and stays open", async () => {
     const date = new Date("2027-03-20T10:00Z");
 
@@ -68,6 +74,14 @@ describe("DialogDateTimePicker", () => {
 
     expect(onChange.mock.calls).toEqual([["2027-03-20T10:00"]]);
     expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  test("skips the time dialog with isDateOnly", async () => {
+    await screen.rerender(<DialogDateTimePicker {...PROPS} isDateOnly />);
+
+    await acceptDialog("2027-03-20T02:30Z");
+
+    expect(onChange.mock.calls).toEqual([["2027-03-20T02:30"]]);
   });
 
   test.each(["onDismiss", "onError"])(
