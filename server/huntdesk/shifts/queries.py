@@ -98,6 +98,12 @@ def find_open_shift(session: Session, staff: AuthenticatedStaff) -> ShiftRespons
     return get_shift(session, shift_id) if shift_id else None
 
 
+def find_last_closed_shift(session: Session, staff: AuthenticatedStaff) -> ShiftResponse | None:
+    statement = select(Shift.id).filter_by(staff_id=staff.id, is_open=None)
+    shift_id = session.scalar(statement.order_by(Shift.closed_at.desc()).limit(1))
+    return get_shift(session, shift_id) if shift_id else None
+
+
 def build_shift_condition(staff: AuthenticatedStaff) -> ColumnElement[bool]:
     """Everyone sees their own shifts, and a manager also those at their locations."""
     is_own_shift = Shift.staff_id == staff.id

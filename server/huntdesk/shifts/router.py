@@ -35,7 +35,9 @@ def open_shift(staff: CurrentStaff, body: OpenShiftRequest) -> ShiftResponse:
 @router.get("/shifts/current", tags=["sales"])
 def get_current_shift(staff: CurrentStaff) -> CurrentShiftResponse:
     with begin_transaction() as session:
-        return CurrentShiftResponse(shift=queries.find_open_shift(session, staff))
+        shift = queries.find_open_shift(session, staff)
+        last_closed_shift = None if shift else queries.find_last_closed_shift(session, staff)
+    return CurrentShiftResponse(shift=shift, last_closed_shift=last_closed_shift)
 
 
 @router.post("/shifts/{shift_id}/close")

@@ -59,4 +59,7 @@ class ShiftResponse(ShiftFields):
 
 
 class CurrentShiftResponse(ResponseSchema):
+    """`last_closed_shift` is null while a shift is open."""
+
     shift: ShiftResponse | None
+    last_closed_shift: ShiftResponse | None

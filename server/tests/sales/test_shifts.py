@@ -56,6 +56,19 @@ def test_current_shift_is_null_after_closing(operator, shift):
     assert fetch_current_shift(operator) is None
 
 
+def test_last_closed_shift_is_the_most_recent_one(operator, location, shift):
+    close_shift(operator, shift)
+    summary = close_shift(operator, open_shift(operator, location.id).json()).json()
+
+    assert operator.get("/shifts/current").json()["lastClosedShift"] == summary
+
+
+def test_last_closed_shift_excludes_other_sellers(director, operator, shift):
+    close_shift(operator, shift)
+
+    assert director.get("/shifts/current").json()["lastClosedShift"] is None
+
+
 def test_shift_with_cash_card_refund_and_replay_closes_with_expected_cash(operator, hunt, shift):
     queued_at = get_current_time().isoformat()
     sale = post_cash_sale(operator, hunt, 3, tenderedCents=5000).json()

@@ -1944,6 +1944,7 @@ export type OpenShiftRequest = {
 };
 export type CurrentShiftResponse = {
   shift: ShiftResponse | null;
+  lastClosedShift: ShiftResponse | null;
 };
 export type CloseShiftRequest = {
   countedCashCents: number;
