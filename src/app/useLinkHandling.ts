@@ -8,10 +8,7 @@ import type { StackParams } from "../types/routes";
 import { showToast } from "../utils/toast";
 import { parseLink } from "./linkRules";
 
-/**
- * Opens each link above the current screen, so an unusable link ends no sign-in and discards no
- * form. The caller must outlive a sign-out: each subscription receives the launch link again.
- */
+/** Opens each link above the current screen, so an invalid one ends no sign-in and loses no input. */
 export function useLinkHandling(
   navigationRef: NavigationContainerRef<StackParams>,
 ): void {

@@ -29,11 +29,11 @@ const useStaffPages = createPagedQuery<StaffResponse, ListStaffApiArg>({
 });
 
 const ROLE_OPTIONS = [
-  { value: undefined, label: "All roles" },
+  { value: undefined, label: "All" },
   ...buildOptions(STAFF_ROLES),
 ];
 const STATUS_OPTIONS = [
-  { value: undefined, label: "All" },
+  { value: undefined, label: "Any" },
   ...buildOptions(STAFF_STATUSES),
 ];
 

@@ -51,7 +51,7 @@ export function canResendInvitation(member: StaffResponse): boolean {
   return member.status === "active" && member.invitationStatus !== "accepted";
 }
 
-export function isScopedByLocation(role: StaffRole): boolean {
+function isScopedByLocation(role: StaffRole): boolean {
   return role === "operator" || role === "partner";
 }
 

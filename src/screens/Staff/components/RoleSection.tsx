@@ -11,12 +11,17 @@ import type {
 } from "../../../services/data/generatedApi";
 import { buildOptions } from "../../../utils/options";
 import { STAFF_ROLES } from "../../../services/data/staffRoles";
-import { getRoleWarnings, isScopedByLocation } from "../staffRules";
+import { getRoleWarnings } from "../staffRules";
 
 type Props = {
   member: StaffResponse | undefined;
   locations: LocationResponse[];
 };
+
+const ROLE_OPTIONS = buildOptions(STAFF_ROLES).map(({ value }) => ({
+  value,
+  ...STAFF_ROLES[value],
+}));
 
 export default function RoleSection({ member, locations }: Props) {
   const ownStaffId = useProfile().id;
@@ -25,22 +30,27 @@ export default function RoleSection({ member, locations }: Props) {
   const warnings = getRoleWarnings({ role, locationIds }, member, ownStaffId);
   useAnnouncement(warnings.join(" "));
   return (
-    <Section title="Access" icon="id-card-outline">
+    <Section title="Role and locations" icon="id-card-outline">
       <SelectField
         name="role"
         label="Role"
         placeholder="Choose a role"
         hint={STAFF_ROLES[role].description}
-        options={buildOptions(STAFF_ROLES)}
+        options={ROLE_OPTIONS}
       />
       {warnings.map((warning) => (
         <Notice key={warning} tone="warning" message={warning} />
       ))}
-      {isScopedByLocation(role) && (
+      {role !== "director" && (
         <SelectField
           name="locationIds"
           label="Locations"
           placeholder="Choose locations"
+          hint={
+            role === "concierge"
+              ? "Optional. Hunts are assigned in the hunt editor."
+              : undefined
+          }
           emptyMessage="There are no locations yet. Add one under More, Locations."
           options={locations.map(({ id, name }) => ({
             value: id,
