@@ -1,8 +1,15 @@
-import { useCallback, useState, type PropsWithChildren } from "react";
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type PropsWithChildren,
+} from "react";
 import {
   ConfirmationContext,
   type Confirmation,
 } from "../../context/ConfirmationContext";
+import { useAppSelector } from "../../store/hooks";
 import ConfirmationDialog from "./ConfirmationDialog";
 
 type PendingConfirmation = {
@@ -23,6 +30,11 @@ export default function ConfirmationProvider({ children }: PropsWithChildren) {
     pending?.resolve(isConfirmed);
     setPending(null);
   }
+
+  // The server can end a sign-in while the dialog names one of that user's records.
+  const staffId = useAppSelector((state) => state.auth.profile?.id);
+  const cancelDialog = useEffectEvent(() => closeDialog(false));
+  useEffect(() => () => cancelDialog(), [staffId]);
 
   return (
     <ConfirmationContext value={requestConfirmation}>
