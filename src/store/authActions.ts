@@ -13,11 +13,12 @@ export function completeSignIn(tokens: Tokens): AppThunk<Promise<void>> {
     await dispatch(signOut());
     await httpClient.tokenManager.setTokens(tokens);
     try {
-      dispatch(
-        signedIn(
-          await httpClient.sendRequest<OwnProfileResponse>({ url: "/me" }),
-        ),
-      );
+      const profile = await httpClient.sendRequest<OwnProfileResponse>({
+        url: "/me",
+      });
+      // useProfileSync clears the read cache only if React has rendered the signed-out state.
+      dispatch(generatedApi.util.resetApiState());
+      dispatch(signedIn(profile));
     } catch (error) {
       await dispatch(clearSignIn(convertToApiError(error).message));
       throw error;
