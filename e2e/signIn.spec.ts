@@ -116,3 +116,15 @@ test("an SSO link replaces the signed-in user after Continue", async ({
 
   await expect(getText(page, operator.email)).toBeVisible();
 });
+
+test("signing out revokes the sign-in on the server", async ({
+  page,
+  operator,
+}) => {
+  await signIn(page, operator);
+  const logoutResponse = page.waitForResponse("**/auth/logout");
+
+  await signOut(page);
+
+  expect((await logoutResponse).status()).toBe(204);
+});

@@ -50,7 +50,7 @@ export default function SignInScreen() {
             returnKeyType="go"
             onSubmitEditing={() => handleSubmit()}
           />
-          <ForgotPasswordButton email={values?.email ?? ""} />
+          <ForgotPasswordButton email={values.email} />
           <FormErrorNotice />
           <Button label="Sign in" isBusy={submitting} onPress={handleSubmit} />
         </AuthLayout>

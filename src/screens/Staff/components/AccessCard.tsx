@@ -63,7 +63,12 @@ export default function AccessCard({ member }: Props) {
   return (
     <Card>
       <View style={layout.spreadRow}>
-        <AppText role="heading" variant="title" style={layout.shrink}>
+        <AppText
+          role="heading"
+          variant="title"
+          numberOfLines={3}
+          style={layout.shrink}
+        >
           {member.name}
         </AppText>
         <StatusBadge {...badge} />
