@@ -6,6 +6,8 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
 import { PersistGate } from "redux-persist/integration/react";
 import BackgroundTasks from "./src/app/BackgroundTasks";
+import ScreenErrorBoundary from "./src/app/ScreenErrorBoundary";
+import { useTelemetry } from "./src/app/useTelemetry";
 import ConfirmationProvider from "./src/components/ui/ConfirmationProvider";
 import ToastHost from "./src/components/ui/ToastHost";
 import { DependenciesContext } from "./src/context/DependenciesContext";
@@ -18,6 +20,7 @@ type Props = { dependencies: AppDependencies };
 
 export default function App({ dependencies }: Props) {
   const [{ store, persistor }] = useState(() => createStore(dependencies));
+  const { recordScreenView, recordError } = useTelemetry(dependencies);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
@@ -28,9 +31,11 @@ export default function App({ dependencies }: Props) {
               <PersistGate persistor={persistor}>
                 <PaletteProvider>
                   <BackgroundTasks />
-                  <ConfirmationProvider>
-                    <NavigationRoot />
-                  </ConfirmationProvider>
+                  <ScreenErrorBoundary onError={recordError}>
+                    <ConfirmationProvider>
+                      <NavigationRoot onScreenChange={recordScreenView} />
+                    </ConfirmationProvider>
+                  </ScreenErrorBoundary>
                   <ToastHost />
                 </PaletteProvider>
               </PersistGate>
