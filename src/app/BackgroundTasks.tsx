@@ -1,5 +1,6 @@
 import CardPaymentHost from "./CardPaymentHost";
 import { useConnectionTracking } from "./useConnectionTracking";
+import { useOnSaleHuntSync } from "./useOnSaleHuntSync";
 import { useProfileSync } from "./useProfileSync";
 import { useSaleQueueReplay } from "./useSaleQueueReplay";
 
@@ -7,6 +8,7 @@ import { useSaleQueueReplay } from "./useSaleQueueReplay";
 export default function BackgroundTasks() {
   useConnectionTracking();
   useProfileSync();
+  useOnSaleHuntSync();
   useSaleQueueReplay();
   return <CardPaymentHost />;
 }

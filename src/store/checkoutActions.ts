@@ -1,9 +1,5 @@
 // A checkout is the part of a sale that the seller waits for. What it cannot finish is replayed.
-import {
-  convertToApiError,
-  isRefusal,
-  type ApiError,
-} from "../services/data/apiError";
+import { convertToApiError, isRefusal } from "../services/data/apiError";
 import {
   buildSaleRequest,
   getAmountCents,
@@ -13,6 +9,7 @@ import {
 } from "../services/saleQueue/queueEntry";
 import { writeStoredEntry } from "../services/saleQueue/queueStorage";
 import type { CardResult } from "../types/dependencies";
+import { CARD_ERRORS, READER_ERROR, STORAGE_ERROR } from "./checkoutErrors";
 import {
   postSale,
   removeEntry,
@@ -28,19 +25,6 @@ import {
 import type { AppThunk } from "./types";
 
 export const CHECKOUT_TIMEOUT_MS = 5000;
-
-const STORAGE_ERROR: ApiError = {
-  status: null,
-  code: "storage_failed",
-  message:
-    "This phone couldn't save the sale, so don't take payment. Free up storage and try again.",
-};
-
-const RESERVATION_ERROR: ApiError = {
-  status: 409,
-  code: "reservation_expired",
-  message: "The places are no longer held, and the card wasn't charged.",
-};
 
 function runWithEntryLock<Result>(
   { clientRef }: QueueEntry,
@@ -108,16 +92,19 @@ export function checkOutWithCash(entry: CashEntry): AppThunk<Promise<void>> {
 function reserveTickets(entry: CardEntry): AppThunk<Promise<CardEntry>> {
   return async (dispatch) => {
     await dispatch(addEntry(entry));
-    try {
-      const sale = await dispatch(postSale(buildSaleRequest(entry)));
-      if (sale.status !== "pending") {
-        throw RESERVATION_ERROR;
-      }
-      return { ...entry, saleId: sale.id };
-    } catch (error) {
+    const sale = await dispatch(postSale(buildSaleRequest(entry))).catch(
+      async (error) => {
+        await dispatch(removeEntry(entry));
+        throw isRefusal(convertToApiError(error))
+          ? error
+          : CARD_ERRORS.unconfirmed;
+      },
+    );
+    if (sale.status !== "pending") {
       await dispatch(removeEntry(entry));
-      throw error;
+      throw CARD_ERRORS.expired;
     }
+    return { ...entry, saleId: sale.id };
   };
 }
 
@@ -133,33 +120,27 @@ function submitCardResult(
   };
 }
 
-/** Reserves the tickets and runs the reader once. If the reader rejects, `entry` is interrupted. */
-export function checkOutWithCard(
-  entry: CardEntry,
-): AppThunk<Promise<CardResult>> {
-  return runWithEntryLock(
-    entry,
-    async (dispatch, _getState, { cardReader }) => {
-      const reservedEntry = await dispatch(reserveTickets(entry));
-      dispatch(entryChanged(reservedEntry));
-      try {
-        await writeStoredEntry(reservedEntry);
-      } catch {
-        // Without the stored saleId, a charge could not be recovered after a restart.
-        await dispatch(
-          submitCardResult(reservedEntry, { outcome: "cancelled" }),
-        );
-        throw STORAGE_ERROR;
-      }
-      const { currency, currencyDecimals } = entry;
-      const result = await cardReader.start(getAmountCents(entry), {
-        currency,
-        currencyDecimals,
-      });
-      await dispatch(submitCardResult(reservedEntry, result));
-      return result;
-    },
-  );
+/** Reserves the tickets, runs the reader once, and resolves if the card was charged. */
+export function checkOutWithCard(entry: CardEntry): AppThunk<Promise<void>> {
+  return runWithEntryLock(entry, async (dispatch, _getState, services) => {
+    const reservedEntry = await dispatch(reserveTickets(entry));
+    dispatch(entryChanged(reservedEntry));
+    try {
+      await writeStoredEntry(reservedEntry);
+    } catch {
+      // Without the stored saleId, a charge could not be recovered after a restart.
+      await dispatch(submitCardResult(reservedEntry, { outcome: "cancelled" }));
+      throw STORAGE_ERROR;
+    }
+    const { currency, currencyDecimals } = entry;
+    const result = await services.cardReader
+      .start(getAmountCents(entry), { currency, currencyDecimals })
+      .catch(() => Promise.reject(READER_ERROR));
+    await dispatch(submitCardResult(reservedEntry, result));
+    if (result.outcome !== "paid") {
+      throw CARD_ERRORS[result.outcome];
+    }
+  });
 }
 
 /** Finishes an interrupted card attempt with the `result` that the terminal shows. */

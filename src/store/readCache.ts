@@ -8,8 +8,8 @@ type Query = Queries[string];
 export const MAX_CACHE_LENGTH = 600_000;
 
 function getPriority(query: Query): number {
-  // The Register sells from listHunts, so nothing may displace it.
-  return query?.endpointName === "listHunts"
+  // The Register sells from listOnSaleHunts, so nothing may displace it.
+  return query?.endpointName === "listOnSaleHunts"
     ? Number.MAX_SAFE_INTEGER
     : (query?.fulfilledTimeStamp ?? 0);
 }

@@ -6,6 +6,7 @@ import { authSlice } from "./authSlice";
 import { connectionSlice } from "./connectionSlice";
 import { preferencesSlice } from "./preferencesSlice";
 import { selectPersistedQueries } from "./readCache";
+import { registerSlice } from "./registerSlice";
 import { saleQueueSlice } from "./saleQueueSlice";
 
 type ApiState = ReturnType<typeof baseApi.reducer>;
@@ -35,6 +36,10 @@ export function createRootReducer() {
     preferences: persistReducer(
       { ...persistOptions, key: "preferences" },
       preferencesSlice.reducer,
+    ),
+    register: persistReducer(
+      { ...persistOptions, key: "register" },
+      registerSlice.reducer,
     ),
     connection: connectionSlice.reducer,
     // Has its own storage, because redux-persist does not report a failed write.

@@ -1,5 +1,5 @@
-import { useConfirmation } from "../../context/ConfirmationContext";
 import { isManager, useProfile } from "../../context/ProfileContext";
+import { useActionRunner } from "../../hooks/useActionRunner";
 import type { QueueEntry } from "../../services/saleQueue/queueEntry";
 import { useAppDispatch } from "../../store/hooks";
 import { removeEntry, updateEntry } from "../../store/saleQueueActions";
@@ -14,20 +14,19 @@ type Props = { entry: QueueEntry };
 export default function RefusedEntryActions({ entry }: Props) {
   const dispatch = useAppDispatch();
   const profile = useProfile();
-  const requestConfirmation = useConfirmation();
+  const { runAction } = useActionRunner();
   const canRemove = entry.sellerId === profile.id || isManager(profile.role);
   const label = entry.method === "cash" ? "Cash returned" : "Card refunded";
 
-  async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: `${label}?`,
-      message: `Confirm that the customer has their ${formatEntryAmount(entry)} back. This phone holds the only record of the payment, and it will be removed.`,
-      confirmLabel: "Yes, remove it",
-      isDestructive: true,
+  function confirmRemoval(): void {
+    runAction(() => dispatch(removeEntry(entry)), {
+      confirmation: {
+        title: `${label}?`,
+        message: `Confirm that the customer has their ${formatEntryAmount(entry)} back. This phone holds the only record of the payment, and it will be removed.`,
+        confirmLabel: "Yes, remove it",
+        isDestructive: true,
+      },
     });
-    if (isConfirmed) {
-      await dispatch(removeEntry(entry));
-    }
   }
 
   return (

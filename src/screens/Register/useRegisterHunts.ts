@@ -1,0 +1,81 @@
+import { useRoute, type RouteProp } from "@react-navigation/native";
+import { useEffect } from "react";
+import { useProfile } from "../../context/ProfileContext";
+import { useAutoRefetch } from "../../hooks/useAutoRefetch";
+import {
+  useListOnSaleHuntsQuery,
+  type OnSaleHunt,
+} from "../../services/data/onSaleHunts";
+import type { QueryResult } from "../../services/data/pagedQuery";
+import { useAppDispatch, useAppSelector, useIsOnline } from "../../store/hooks";
+import { huntSelected } from "../../store/registerSlice";
+import { selectQueuedEntries } from "../../store/saleQueueSlice";
+import type { TabParams } from "../../types/routes";
+
+export type RegisterHunts = {
+  query: QueryResult<OnSaleHunt[]>;
+  selectedHunt: OnSaleHunt | undefined;
+  selectHunt: (huntId: string) => void;
+};
+
+/** Returns a function that subtracts this phone's sales that a cached hunt does not count. */
+function useCapacityAdjustment(): (hunt: OnSaleHunt) => OnSaleHunt {
+  const entries = useAppSelector(selectQueuedEntries);
+  const uncountedAllocations = useAppSelector(
+    (state) => state.register.uncountedAllocations,
+  );
+  // A card entry's tickets were allocated by its reservation.
+  const allocations = entries
+    .filter((entry) => entry.method === "cash")
+    .map(({ huntId, quantity }) => ({ huntId, ticketCount: quantity }))
+    .concat(Object.values(uncountedAllocations));
+  return (hunt) => {
+    const soldCount = allocations
+      .filter(({ huntId }) => huntId === hunt.id)
+      .reduce((sum, { ticketCount }) => sum + ticketCount, 0);
+    return {
+      ...hunt,
+      remainingCapacity: Math.max(0, hunt.remainingCapacity - soldCount),
+    };
+  };
+}
+
+/** Returns the hunts on sale and the one that the signed-in user is selling. */
+export function useRegisterHunts(): RegisterHunts {
+  const dispatch = useAppDispatch();
+  const staffId = useProfile().id;
+  const isOnline = useIsOnline();
+  const { params } = useRoute<RouteProp<TabParams, "Register">>();
+  const selectedHuntId = useAppSelector(
+    (state) => state.register.huntIdsByStaffId[staffId],
+  );
+  const adjustCapacity = useCapacityAdjustment();
+  const query = useListOnSaleHuntsQuery();
+  useAutoRefetch(query.refetch);
+
+  // Online, the server's clock decides when a hunt ends.
+  const hunts = query.currentData
+    ?.filter((hunt) => isOnline || Date.parse(hunt.endsAt) > Date.now())
+    .map(adjustCapacity);
+
+  // A hunt that goes off sale is never replaced by another: the seller might not notice.
+  const defaultHuntId =
+    !selectedHuntId && hunts?.length === 1 ? hunts[0]?.id : undefined;
+  useEffect(() => {
+    if (defaultHuntId) {
+      dispatch(huntSelected({ staffId, huntId: defaultHuntId }));
+    }
+  }, [defaultHuntId, staffId, dispatch]);
+
+  useEffect(() => {
+    if (params) {
+      dispatch(huntSelected({ staffId, huntId: params.huntId }));
+    }
+  }, [params, staffId, dispatch]);
+
+  return {
+    query: { ...query, currentData: hunts },
+    selectedHunt: hunts?.find((hunt) => hunt.id === selectedHuntId),
+    selectHunt: (huntId) => dispatch(huntSelected({ staffId, huntId })),
+  };
+}
