@@ -1,0 +1,41 @@
+import { View } from "react-native";
+import NumberPin from "../../../components/map/NumberPin";
+import AppText from "../../../components/ui/AppText";
+import Icon from "../../../components/ui/Icon";
+import { createThemedStyles } from "../../../context/PaletteContext";
+import { radii, spacing } from "../../../theme/metrics";
+import { formatNumber } from "../../../utils/numbers";
+import type { TrackedStop } from "../trackerRules";
+
+type Props = { stop: TrackedStop };
+
+export default function StopMarker({ stop }: Props) {
+  const styles = useStyles();
+  const pin = <NumberPin number={stop.order} />;
+  if (stop.completedParticipantCount === undefined) {
+    return pin;
+  }
+  return (
+    <View style={styles.marker}>
+      {pin}
+      <View style={styles.count}>
+        <Icon name="checkmark" size="sm" color="success" />
+        <AppText variant="caption">
+          {formatNumber(stop.completedParticipantCount)}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  // The padding equals the count's height, which keeps the pin centered on the coordinates.
+  marker: { alignItems: "center", paddingTop: spacing.lg },
+  count: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
+}));
