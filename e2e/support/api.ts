@@ -9,13 +9,14 @@ export const DIRECTOR_EMAIL = "director@huntdesk.example";
 export function createApiClient(bearerToken?: string) {
   const bindMethod =
     (method: string) => async (path: string, body?: object) => {
+      const isJson = !(body instanceof FormData);
       const response = await fetch(API_URL + path, {
         method,
         headers: {
-          "Content-Type": "application/json",
+          ...(isJson && { "Content-Type": "application/json" }),
           ...(bearerToken && { Authorization: `Bearer ${bearerToken}` }),
         },
-        body: body && JSON.stringify(body),
+        body: isJson ? JSON.stringify(body) : body,
       });
       const text = await response.text();
       if (!response.ok) {
