@@ -59,7 +59,7 @@ test("a frequent wrong answer opens its challenge in the editor", async () => {
     routes: { [WRONG_ANSWERS_ROUTE]: buildPage([WRONG_ANSWER]) },
   });
 
-  await pressControl(/1 question keeps getting the same wrong answer/);
+  await pressControl(/Frequent wrong answer on 1 question/);
   await pressControl(/3 answered “Anish Kapoor”/);
 
   expect(await screen.findByText("Edit challenge")).toBeVisible();

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { ActivityIndicator, Image, StyleSheet, View } from "react-native";
 import AppText from "../../../components/ui/AppText";
 import Icon from "../../../components/ui/Icon";
@@ -14,11 +14,19 @@ type Props = {
   statusColor: ColorName;
 };
 
-function ImageAttempt({ uri, resizeMode, statusColor }: Props) {
+function ImageWithStatus({ uri, resizeMode, statusColor }: Props) {
   const colors = useColors();
   const [status, setStatus] = useState<"loading" | "loaded" | "failed">(
     "loading",
   );
+  const isOnline = useIsOnline();
+
+  useEffect(() => {
+    if (isOnline) {
+      setStatus((current) => (current === "failed" ? "loading" : current));
+    }
+  }, [isOnline]);
+
   return (
     <View style={[StyleSheet.absoluteFill, styles.frame]}>
       {status === "loading" && (
@@ -48,10 +56,10 @@ function ImageAttempt({ uri, resizeMode, statusColor }: Props) {
   );
 }
 
-/** Fills its parent. It loads again when `uri` or the connection state changes. */
+/** Fills its parent. An image that failed loads again when the connection returns. */
 export default function RemoteImage(props: Props) {
-  const isOnline = useIsOnline();
-  return <ImageAttempt key={`${isOnline} ${props.uri}`} {...props} />;
+  // The key resets the status when a list recycles the row.
+  return <ImageWithStatus key={props.uri} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -18,24 +18,22 @@ export default function StopMarker({ stop }: Props) {
   return (
     <View style={styles.marker}>
       {pin}
-      <View style={styles.count}>
-        <Icon name="checkmark" size="sm" color="success" />
-        <AppText variant="caption">
-          {formatNumber(stop.completedParticipantCount)}
-        </AppText>
-      </View>
+      <Icon name="checkmark" size="sm" color="success" />
+      <AppText variant="caption">
+        {formatNumber(stop.completedParticipantCount)}
+      </AppText>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  // The padding equals the count's height, which keeps the pin centered on the coordinates.
-  marker: { alignItems: "center", paddingTop: spacing.lg },
-  count: {
+  marker: {
     flexDirection: "row",
     alignItems: "center",
-    paddingHorizontal: spacing.xs,
+    paddingRight: spacing.sm,
     borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
   },
 }));

@@ -36,7 +36,7 @@ export default memo(function WrongAnswers({ huntId, huntRevision }: Props) {
       {questionCount > 0 && (
         <Notice
           tone="warning"
-          message={`${formatCount(questionCount, "question keeps", "questions keep")} getting the same wrong answer`}
+          message={`Frequent wrong answer on ${formatCount(questionCount, "question")}`}
           onPress={() => setIsSheetOpen(true)}
         />
       )}
