@@ -15,6 +15,8 @@ type Props = PropsWithChildren<{
 }>;
 
 const HALF_GUTTER = spacing.md / 2;
+// The number of characters that fit a 320-point row in the title variant at 150%.
+const MAX_TITLE_LENGTH = 14;
 
 /** One figure in a `StatGrid`. `children` follow the label. */
 export default function StatTile({
@@ -29,7 +31,11 @@ export default function StatTile({
       <Card accessible style={styles.tile}>
         <IconTile icon={icon} tone={tone} />
         <View>
-          <AppText variant="title">{value}</AppText>
+          <AppText
+            variant={value.length > MAX_TITLE_LENGTH ? "heading" : "title"}
+          >
+            {value}
+          </AppText>
           <AppText variant="detail" color="secondary">
             {label}
           </AppText>

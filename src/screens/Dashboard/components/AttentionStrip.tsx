@@ -53,6 +53,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     maxWidth: "100%",
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderRadius: radii.md,
     borderWidth: StyleSheet.hairlineWidth,
   },

@@ -23,7 +23,7 @@ export default function CompanyFigures({ dashboard, days }: Props) {
       <EmptyView
         icon="location-outline"
         title="Start with your first location"
-        message="Every hunt runs at a location. Add one, and its visits, completions and revenue will appear here."
+        message="Add a location, then create a hunt there."
         action={{
           label: "Add a location",
           icon: "add",

@@ -5,10 +5,11 @@ import ExpandableList, {
   INITIAL_ITEM_COUNT,
 } from "../../../components/list/ExpandableList";
 import AppText from "../../../components/ui/AppText";
+import Card from "../../../components/ui/Card";
 import Icon from "../../../components/ui/Icon";
 import IconButton from "../../../components/ui/IconButton";
+import IconTile from "../../../components/ui/IconTile";
 import OptionSheet from "../../../components/ui/OptionSheet";
-import Section from "../../../components/ui/Section";
 import Touchable from "../../../components/ui/Touchable";
 import type {
   LocationFigures,
@@ -57,13 +58,20 @@ export default function LocationCards({ locations, days }: Props) {
             key={location.locationId}
             onPress={() => openLocation(location.locationId)}
           >
-            <Section
-              title={location.locationName}
-              icon="location-outline"
-              trailing={<Icon name="chevron-forward" size="sm" />}
-            >
+            <Card>
+              <View style={layout.row}>
+                <IconTile icon="location-outline" />
+                <AppText
+                  variant="heading"
+                  numberOfLines={3}
+                  style={layout.fill}
+                >
+                  {location.locationName}
+                </AppText>
+                <Icon name="chevron-forward" size="sm" />
+              </View>
               <FigureGrid figures={location} currency={location} />
-            </Section>
+            </Card>
           </Touchable>
         )}
       />
