@@ -1,8 +1,9 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { buildHunt, buildPage } from "../../support/factories";
+import { createFakeSalesApi } from "../../support/fakeSalesApi";
 import { ErrorReply } from "../../support/fakeServer";
 import { advanceTime, fillField, pressControl } from "../../support/renderApp";
-import { buildSaleDetail, buildShift } from "../../support/salesFactories";
+import { buildShift } from "../../support/salesFactories";
 import { openFromMore, storeQueuedSale } from "./support";
 
 const NO_SHIFT = { shift: null, lastClosedShift: null };
@@ -62,7 +63,7 @@ test("closing is possible once the queue has synced", async () => {
   await storeQueuedSale();
   const { server } = await openShiftScreen();
   const closeButton = await findCloseButton();
-  server.routes["POST /sales"] = buildSaleDetail();
+  server.routes["POST /sales"] = createFakeSalesApi().createSale;
 
   await advanceTime(10_000);
 

@@ -1,5 +1,6 @@
 import { writeStoredEntry } from "../../../src/services/saleQueue/queueStorage";
 import { buildLocation, buildPage } from "../../support/factories";
+import { buildCashEntry } from "../../support/fakeSalesApi";
 import { pressControl, renderApp } from "../../support/renderApp";
 import { buildSalesReport } from "../../support/salesFactories";
 
@@ -32,24 +33,5 @@ export async function openFromMore(
 
 /** Stores a cash sale for the next launch to load. */
 export function storeQueuedSale(overrides = {}) {
-  return writeStoredEntry({
-    clientRef: "client-ref-1",
-    receiptToken: "0".repeat(32),
-    sequence: 1,
-    soldAt: "2027-01-16T01:30:00Z",
-    sellerId: "staff-1",
-    sellerName: "Test Operator",
-    huntId: "hunt-1",
-    huntName: "Loop Landmarks",
-    timezone: "America/Chicago",
-    currency: "USD",
-    currencyDecimals: 2,
-    quantity: 1,
-    unitPriceCents: 1500,
-    method: "cash",
-    tenderedCents: 1500,
-    refusalMessage: null,
-    isObsolete: false,
-    ...overrides,
-  });
+  return writeStoredEntry(buildCashEntry(overrides));
 }
