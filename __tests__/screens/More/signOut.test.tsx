@@ -1,6 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen } from "@testing-library/react-native";
+import { writeStoredEntry } from "../../../src/services/saleQueue/queueStorage";
 import { buildHunt, buildPage } from "../../support/factories";
+import { buildCashEntry } from "../../support/fakeSalesApi";
 import { ErrorReply, NO_RESPONSE } from "../../support/fakeServer";
 import { advanceTime, pressControl, renderApp } from "../../support/renderApp";
 
@@ -33,6 +35,15 @@ test("Cancel keeps the user signed in", async () => {
   await pressControl("Cancel");
 
   expect(screen.getByText("Test Operator")).toBeVisible();
+});
+
+test("the sign-out dialog warns of an unsent sale", async () => {
+  await writeStoredEntry(buildCashEntry());
+  await renderApp({ routes: { "POST /sales": NO_RESPONSE } });
+
+  await openSignOutDialog();
+
+  expect(screen.getByText(/This phone has 1 unsent sale/)).toBeVisible();
 });
 
 test("signing out removes the tokens although the server is unreachable", async () => {
