@@ -3,6 +3,7 @@ import {
   getButton,
   getText,
   openHunt,
+  openTab,
   pressButton,
   signIn,
 } from "./support/actions.ts";
@@ -153,4 +154,26 @@ test("Sell on Hunt Detail selects that hunt", async ({
 
     await expect(getButton(page, `Hunt: ${hunt.name}`)).toBeVisible();
   }
+});
+
+test("a hunt chosen after Sell stays selected", async ({
+  page,
+  director,
+  location,
+  operator,
+}) => {
+  const firstHunt = await createLiveHunt(director, location);
+  const secondHunt = await createLiveHunt(director, location);
+  await signIn(page, operator);
+  await openHunt(page, firstHunt);
+  await pressButton(page, "Sell");
+  await pressButton(page, /^Hunt: /);
+  await page.getByRole("radio", { name: secondHunt.name }).click();
+
+  await sellForExactCash(page);
+  await pressButton(page, "Done");
+  await openTab(page, "More");
+  await openTab(page, "Register");
+
+  await expect(getButton(page, `Hunt: ${secondHunt.name}`)).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import { waitFor } from "@testing-library/react-native";
 import {
   CHECKOUT_TIMEOUT_MS,
   checkOutWithCash,
@@ -192,6 +193,21 @@ describe("when the server stops answering", () => {
 
     expect(outcome.status).toBe("fulfilled");
     expect(queue.getEntries()).toHaveLength(2);
+  });
+
+  test("sales wait for the server again once it has answered a replay", async () => {
+    const queue = await launchSaleQueue({ "POST /sales": waitForever });
+    await sellTicket(queue);
+    queue.restoreServer();
+    await queue.advanceTime(CHECKOUT_TIMEOUT_MS);
+    await waitFor(() => expect(queue.getEntries()).toEqual([]));
+
+    await sellTicket(queue, { clientRef: "ref-2" });
+
+    expect(queue.api.sales.map(({ queuedAt }) => queuedAt)).toEqual([
+      buildCashEntry().soldAt,
+      undefined,
+    ]);
   });
 
   test("a late refusal does not remove a sale whose cash is taken", async () => {

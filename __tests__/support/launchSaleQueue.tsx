@@ -8,6 +8,7 @@ import { createDependencies, TOKENS } from "./dependencies";
 import { buildProfile } from "./factories";
 import { createFakeSalesApi } from "./fakeSalesApi";
 import { startFakeServer } from "./fakeServer";
+import { advanceTime } from "./renderApp";
 
 /** Runs the store and the replay hook without a screen, signed in as "staff-1". */
 export async function launchSaleQueue(routes = {}) {
@@ -20,9 +21,6 @@ export async function launchSaleQueue(routes = {}) {
   const dependencies = createDependencies();
   let store;
   let hook;
-
-  const advanceTime = (milliseconds: number) =>
-    act(() => jest.advanceTimersByTimeAsync(milliseconds));
 
   /** Runs `action` as far as it gets without a delay. The result is updated when it settles. */
   async function dispatchAction(action) {

@@ -68,6 +68,16 @@ test("a full hunt cannot be sold", async () => {
   expect(screen.getByRole("button", { name: /^Take / })).toBeDisabled();
 });
 
+test("the cached hunt stays on sale when its refetch is refused", async () => {
+  const { server } = await openRegister();
+  server.routes["GET /hunts"] = new ErrorReply(429, "rate_limited");
+  await advanceTime(31_000);
+
+  await sellForExactCash();
+
+  expect(await screen.findByText("ABCDEF22")).toBeVisible();
+});
+
 test("a changed price shows the new total", async () => {
   const hunt = buildHunt();
   const refusal = new ErrorReply(

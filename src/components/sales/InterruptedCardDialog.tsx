@@ -27,7 +27,7 @@ export default function InterruptedCardDialog({ entry, onClose }: Props) {
     <TerminalResultDialog
       title="Unfinished card payment"
       amount={formatEntryAmount(entry)}
-      message={`${entry.huntName}\n${formatEntrySummary(entry)}\nCheck the terminal or its slip. How did this payment end?`}
+      message={`How did it end? Check the terminal or its slip.\n${formatEntrySummary(entry)}\n${entry.huntName}`}
       onResult={recordResult}
       onPostpone={onClose}
     />

@@ -13,6 +13,7 @@ import ButtonRow from "../ui/ButtonRow";
 import Card from "../ui/Card";
 import IconButton from "../ui/IconButton";
 import IconTile from "../ui/IconTile";
+import LargeAmount from "./LargeAmount";
 
 type Props = {
   title: string;
@@ -69,9 +70,7 @@ export default function TerminalResultDialog({
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={layout.stack}
             >
-              <AppText variant="display" style={layout.centeredText}>
-                {amount}
-              </AppText>
+              <LargeAmount style={layout.centeredText}>{amount}</LargeAmount>
               <AppText color="secondary" style={layout.centeredText}>
                 {message}
               </AppText>

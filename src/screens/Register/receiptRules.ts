@@ -21,7 +21,7 @@ export function getReceiptStatus(
   }
   if (sale.conflictReason) {
     return {
-      badge: { label: "Needs attention", tone: "danger" },
+      badge: { label: "Needs attention", tone: "warning" },
       advice:
         "The payment is recorded, but no codes were issued. Open the sale to see why, and to have it accepted or refunded.",
     };

@@ -63,7 +63,7 @@ export function useCheckout(): Checkout {
     const unconfirmedEntry = unconfirmedEntryRef.current;
     const entry =
       unconfirmedEntry && isSameOrder(unconfirmedEntry, newEntry)
-        ? unconfirmedEntry
+        ? { ...unconfirmedEntry, soldAt: newEntry.soldAt }
         : newEntry;
     unconfirmedEntryRef.current = null;
     try {

@@ -74,7 +74,12 @@ export function useRegisterHunts(): RegisterHunts {
   }, [params, staffId, dispatch]);
 
   return {
-    query: { ...query, currentData: hunts },
+    // No failed refetch, not even a refusal, may stop sales of the cached hunts.
+    query: {
+      ...query,
+      currentData: hunts,
+      error: hunts ? undefined : query.error,
+    },
     selectedHunt: hunts?.find((hunt) => hunt.id === selectedHuntId),
     selectHunt: (huntId) => dispatch(huntSelected({ staffId, huntId })),
   };

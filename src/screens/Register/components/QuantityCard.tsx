@@ -1,5 +1,6 @@
 import { AccessibilityInfo, View } from "react-native";
 import { useFormField } from "../../../components/form/useFormField";
+import LargeAmount from "../../../components/sales/LargeAmount";
 import AppText from "../../../components/ui/AppText";
 import Card from "../../../components/ui/Card";
 import IconButton from "../../../components/ui/IconButton";
@@ -36,7 +37,7 @@ export default function QuantityCard({ hunt }: Props) {
         <AppText variant="detail" color="secondary">
           Total for {quantity} × {formatTotal(1)}
         </AppText>
-        <AppText variant="display">{formatTotal(quantity)}</AppText>
+        <LargeAmount>{formatTotal(quantity)}</LargeAmount>
       </View>
       <View style={styles.stepper}>
         <IconButton

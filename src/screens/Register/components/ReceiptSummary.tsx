@@ -4,6 +4,7 @@ import {
   formatEntryAmount,
   formatEntrySummary,
 } from "../../../components/sales/entryText";
+import LargeAmount from "../../../components/sales/LargeAmount";
 import RefusedEntryActions from "../../../components/sales/RefusedEntryActions";
 import AppText from "../../../components/ui/AppText";
 import Card from "../../../components/ui/Card";
@@ -65,15 +66,17 @@ export default function ReceiptSummary({ entry, sale }: Props) {
         <AppText variant="overline" color="success">
           {label}
         </AppText>
-        <AppText variant="display" color="success" style={styles.centeredText}>
+        <LargeAmount color="success" style={styles.centeredText}>
           {amount}
-        </AppText>
+        </LargeAmount>
         <AppText variant="detail" color="secondary" style={styles.centeredText}>
           {details}
         </AppText>
       </View>
       <View>
-        <AppText variant="heading">{entry.huntName}</AppText>
+        <AppText variant="heading" numberOfLines={3}>
+          {entry.huntName}
+        </AppText>
         <View style={layout.spreadRow}>
           <AppText variant="detail" color="secondary" style={layout.shrink}>
             {formatEntrySummary(entry)}
