@@ -55,11 +55,15 @@ def run_process(
                 process.kill()
 
 
+def build_api_command(port: int) -> list[str]:
+    arguments = ["huntdesk.main:create_app", "--factory", f"--port={port}"]
+    return [sys.executable, "-m", "uvicorn", *arguments]
+
+
 @contextmanager
 def run_api_process(**environment: str) -> Iterator[str]:
     """Run one API process and yield its base URL."""
     port = find_free_port()
-    arguments = ["-m", "uvicorn", "huntdesk.main:create_app", "--factory", f"--port={port}"]
-    with run_process([sys.executable, *arguments, "--log-level=warning"], **environment):
+    with run_process([*build_api_command(port), "--log-level=warning"], **environment):
         wait_until(lambda: is_port_open(port))
         yield f"http://127.0.0.1:{port}"

@@ -1,6 +1,5 @@
-import os
+from contextlib import ExitStack
 from datetime import UTC, datetime
-from secrets import token_hex
 
 import pytest
 import time_machine
@@ -8,21 +7,20 @@ from fastapi.testclient import TestClient
 
 from dev.databases import delete_redis_keys, use_temporary_database
 from dev.processes import find_free_port, run_api_process
+from dev.sso_issuer import run_sso_issuer
+from huntdesk.auth.sso_tokens import get_key_set_cache
 from huntdesk.database import begin_transaction
 from huntdesk.main import create_app
 from huntdesk.models.base import Base
+from huntdesk.settings import get_settings
 from tests.support.clients import StaffClient
+from tests.support.environment import set_test_environment
 from tests.support.factories import create_location, create_staff
 
 
 @pytest.fixture(scope="session", autouse=True)
 def environment(tmp_path_factory):
-    os.environ.update(
-        SECRET_KEY=token_hex(32),
-        PUBLIC_URL="https://huntdesk.example",
-        SMTP_URL=f"smtp://127.0.0.1:{find_free_port()}",
-        MEDIA_DIRECTORY=str(tmp_path_factory.mktemp("media")),
-    )
+    set_test_environment(tmp_path_factory.mktemp("media"))
     with use_temporary_database("huntdesk_test"):
         yield
 
@@ -54,6 +52,21 @@ def clock():
     """A stopped clock for this process; move it with `shift` or `move_to`."""
     with time_machine.travel(datetime.now(UTC), tick=False) as traveller:
         yield traveller
+
+
+@pytest.fixture
+def issuer_port():
+    return find_free_port()
+
+
+@pytest.fixture
+def issuer(issuer_port, monkeypatch):
+    """A running SSO issuer that the server trusts. `close` stops it."""
+    get_key_set_cache.cache_clear()
+    with ExitStack() as stack:
+        for name, value in stack.enter_context(run_sso_issuer(issuer_port)).items():
+            monkeypatch.setattr(get_settings(), name.lower(), value)
+        yield stack
 
 
 @pytest.fixture

@@ -1,4 +1,3 @@
-from contextlib import ExitStack
 from datetime import timedelta
 from secrets import token_hex
 
@@ -7,9 +6,8 @@ import pytest
 from joserfc import jwt
 from joserfc.jwk import OctKey, RSAKey
 
-from dev.processes import find_free_port
-from dev.sso_issuer import build_claims, get_signing_key, run_sso_issuer, sign_claims
-from huntdesk.auth.sso_tokens import JWKS_MIN_REFRESH_INTERVAL, get_key_set_cache
+from dev.sso_issuer import build_claims, get_signing_key, sign_claims
+from huntdesk.auth.sso_tokens import JWKS_MIN_REFRESH_INTERVAL
 from huntdesk.clock import get_current_time
 from huntdesk.settings import get_settings
 from tests.support.accounts import (
@@ -25,20 +23,7 @@ from tests.support.responses import get_error
 INVALID_LINK = (401, "invalid_link")
 NO_STAFF_ACCESS = (403, "no_staff_access")
 
-
-@pytest.fixture
-def issuer_port():
-    return find_free_port()
-
-
-@pytest.fixture(autouse=True)
-def issuer(issuer_port, monkeypatch):
-    """A running issuer that the server trusts. `close` stops it."""
-    get_key_set_cache.cache_clear()
-    with ExitStack() as stack:
-        for name, value in stack.enter_context(run_sso_issuer(issuer_port)).items():
-            monkeypatch.setattr(get_settings(), name.lower(), value)
-        yield stack
+pytestmark = pytest.mark.usefixtures("issuer")
 
 
 @pytest.fixture(autouse=True)

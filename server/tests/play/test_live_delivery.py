@@ -2,64 +2,24 @@
 
 import json
 import signal
-from contextlib import ExitStack, contextmanager
 
 import pytest
 from httpx2 import Client
-from websockets import ConnectionClosed
-from websockets.sync.client import connect
 
-from dev.processes import find_free_port, run_api_process, wait_until
+from dev.processes import find_free_port, run_api_process
 from huntdesk.live.hub import MAX_QUEUED_MESSAGES
 from huntdesk.live.publisher import get_channel
 from huntdesk.redis_client import get_redis
 from tests.support.images import build_photo
 from tests.support.participants import ParticipantClient
 from tests.support.redis_server import run_redis
-
-RECEIVE_TIMEOUT_SECONDS = 30
-
-
-def receive_message(websocket):
-    """Return the next message that is not a heartbeat."""
-    message = json.loads(websocket.recv(RECEIVE_TIMEOUT_SECONDS))
-    if message["type"] == "heartbeat":
-        return json.loads(websocket.recv(RECEIVE_TIMEOUT_SECONDS))
-    return message
-
-
-def receive_close_code(websocket):
-    """Discard messages until the socket closes. Return None if it stays idle instead."""
-    try:
-        while receive_message(websocket)["type"] != "heartbeat":
-            pass
-    except ConnectionClosed as closure:
-        return closure.rcvd.code
-    return None
-
-
-@contextmanager
-def open_socket(api_url, staff, hunt):
-    url = f"{api_url.replace('http', 'ws', 1)}/hunts/{hunt.id}/live"
-    with connect(url, compression=None, proxy=None, close_timeout=1) as websocket:
-        websocket.send(json.dumps({"type": "authenticate", "accessToken": staff.access_token}))
-        yield websocket
-
-
-@contextmanager
-def watch_hunt(api_url, staff, hunt):
-    """Reconnect until the server is ready, as the app does."""
-    with ExitStack() as stack:
-
-        def open_ready_socket():
-            websocket = stack.enter_context(open_socket(api_url, staff, hunt))
-            try:
-                assert receive_message(websocket) == {"type": "ready"}
-            except ConnectionClosed:
-                return None
-            return websocket
-
-        yield wait_until(open_ready_socket)
+from tests.support.sockets import (
+    RECEIVE_TIMEOUT_SECONDS,
+    open_socket,
+    receive_close_code,
+    receive_message,
+    watch_hunt,
+)
 
 
 def post_completion(api_url, hunt, question):
