@@ -3,7 +3,6 @@
 import os
 from collections.abc import Iterator
 from contextlib import contextmanager
-from pathlib import Path
 from secrets import token_hex
 
 from alembic import command
@@ -12,9 +11,8 @@ from sqlalchemy import NullPool, create_engine, make_url
 
 from huntdesk.database import get_engine
 from huntdesk.redis_client import get_key_prefix, get_redis
-from huntdesk.settings import DatabaseSettings
+from huntdesk.settings import SERVER_DIRECTORY, DatabaseSettings
 
-SERVER_DIRECTORY = Path(__file__).parent.parent
 DEFAULT_DATABASE_URL = "mysql://root@127.0.0.1:3306/huntdesk_dev"
 
 

@@ -9,7 +9,7 @@ from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from typing import TypeVar
 
-from dev.databases import SERVER_DIRECTORY
+from huntdesk.settings import SERVER_DIRECTORY
 
 ResultT = TypeVar("ResultT")
 

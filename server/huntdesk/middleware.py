@@ -11,13 +11,14 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from huntdesk.error_responses import build_error_response
 from huntdesk.errors import ApiError, PayloadTooLargeError
 from huntdesk.logs import log_exception, logger
+from huntdesk.public_url import request_scope
 
 KILOBYTE = 1024
 MEGABYTE = 1024 * KILOBYTE
 
 
 class RequestLogMiddleware:
-    """Assigns a request id, logs one line per request, and answers unhandled errors with 500."""
+    """Sets the request context, logs each request, and answers unhandled errors with 500."""
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
@@ -27,6 +28,7 @@ class RequestLogMiddleware:
             await self.app(scope, receive, send)
             return
 
+        request_scope.set(scope)
         request_id = uuid4().hex
         structlog.contextvars.bind_contextvars(request_id=request_id)
         start_time = time.perf_counter()

@@ -9,9 +9,20 @@ from pydantic import Field, SecretStr, field_validator, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import URL, make_url
 
+SERVER_DIRECTORY = Path(__file__).parent.parent
 
-def check_url_scheme(variable_name: str, url: str, *allowed_schemes: str) -> None:
-    scheme = urlsplit(url).scheme
+ENCODING_ADVICE = "percent-encode special characters in its user and password"
+
+
+def check_url(variable_name: str, url: str, *allowed_schemes: str) -> None:
+    try:
+        parts = urlsplit(url)
+        scheme, _port = parts.scheme, parts.port
+    except ValueError:
+        # The parser's own message quotes part of the password.
+        raise ValueError(
+            f"{variable_name} has an invalid host or port: {ENCODING_ADVICE}"
+        ) from None
     if scheme not in allowed_schemes:
         expected = " or ".join(allowed_schemes)
         raise ValueError(f'{variable_name} must use the {expected} scheme, got "{scheme}"')
@@ -20,14 +31,22 @@ def check_url_scheme(variable_name: str, url: str, *allowed_schemes: str) -> Non
 class DatabaseSettings(BaseSettings):
     """The subset of the settings that migrations and the command line need."""
 
-    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+    model_config = SettingsConfigDict(
+        # With this alias, an error names the variable instead of the field.
+        alias_generator=str.upper,
+        env_ignore_empty=True,
+        hide_input_in_errors=True,
+    )
 
     database_url: str = Field(repr=False)
 
     @field_validator("database_url")
     @classmethod
-    def validate_database_scheme(cls, database_url: str) -> str:
-        check_url_scheme("DATABASE_URL", database_url, "mysql")
+    def validate_database_url(cls, database_url: str) -> str:
+        check_url("DATABASE_URL", database_url, "mysql")
+        # SQLAlchemy would read the rest of the password as the host, and name it in its errors.
+        if database_url.count("@") > 1:
+            raise ValueError(f'DATABASE_URL has more than one "@": {ENCODING_ADVICE}')
         return database_url
 
     @property
@@ -38,24 +57,31 @@ class DatabaseSettings(BaseSettings):
 class Settings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     redis_url: str = Field(default="redis://127.0.0.1:6379/0", repr=False)
-    public_url: str = "http://127.0.0.1:8000"
+    public_url: str = ""
     smtp_url: str = Field(default="smtp://127.0.0.1:25", repr=False)
     mail_from: str = "Huntdesk <huntdesk@localhost>"
-    media_directory: Path = Path("media")
+    media_directory: Path = SERVER_DIRECTORY / "media"
     sso_issuer: str | None = None
     sso_audience: str | None = None
     sso_jwks_url: str | None = None
 
+    @field_validator("redis_url")
+    @classmethod
+    def validate_redis_url(cls, redis_url: str) -> str:
+        check_url("REDIS_URL", redis_url, "redis", "rediss")
+        return redis_url
+
     @field_validator("public_url")
     @classmethod
     def normalize_public_url(cls, public_url: str) -> str:
-        check_url_scheme("PUBLIC_URL", public_url, "http", "https")
+        if public_url:
+            check_url("PUBLIC_URL", public_url, "http", "https")
         return public_url.rstrip("/")
 
     @field_validator("smtp_url")
     @classmethod
-    def validate_smtp_scheme(cls, smtp_url: str) -> str:
-        check_url_scheme("SMTP_URL", smtp_url, "smtp", "smtps")
+    def validate_smtp_url(cls, smtp_url: str) -> str:
+        check_url("SMTP_URL", smtp_url, "smtp", "smtps")
         return smtp_url
 
     @model_validator(mode="after")

@@ -50,6 +50,8 @@ MAIL_CONTENTS = {
 
 def build_message(link_type: LinkType, recipient: str, name: str, link: str) -> EmailMessage:
     settings = get_settings()
+    if not settings.public_url:
+        raise DeliveryError("The server needs its PUBLIC_URL setting before it can mail a link")
     content = MAIL_CONTENTS[link_type]
     context = {"content": content, "name": name, "link": link}
     message = EmailMessage()

@@ -9,8 +9,8 @@ from huntdesk.models.base import CURRENT_TIME
 from huntdesk.models.mail import MailStatus, OutboxMail
 from huntdesk.models.staff import StaffLocation, StaffProfile
 from huntdesk.pagination import fetch_page
+from huntdesk.public_url import get_caller_base_url
 from huntdesk.schemas import Page
-from huntdesk.settings import get_settings
 from huntdesk.staff.schemas import (
     InvitationStatus,
     OwnProfileResponse,
@@ -55,7 +55,7 @@ SELECT_STAFF = SELECT_PROFILES.add_columns(
 
 def get_own_profile(session: Session, staff_id: UUID) -> OwnProfileResponse:
     row = session.execute(SELECT_PROFILES.where(StaffProfile.id == staff_id)).one()
-    return OwnProfileResponse(**row._asdict(), public_url=get_settings().public_url)
+    return OwnProfileResponse(**row._asdict(), public_url=get_caller_base_url())
 
 
 def get_staff_member(session: Session, staff_id: UUID) -> StaffResponse:
