@@ -13,6 +13,14 @@ def exclude_websocket_urls(record: logging.LogRecord) -> bool:
     return '"WebSocket ' not in str(record.msg)
 
 
+def replace_exception_record(record: logging.LogRecord) -> bool:
+    """Log an exception that reached uvicorn, as that of a socket does, without its message."""
+    if record.exc_info and record.exc_info[1]:
+        log_exception("unhandled_exception", record.exc_info[1])
+        return False
+    return True
+
+
 def configure_logging() -> None:
     structlog.configure(
         processors=[
@@ -24,6 +32,7 @@ def configure_logging() -> None:
     )
     logging.getLogger("uvicorn.access").disabled = True
     logging.getLogger("uvicorn.error").addFilter(exclude_websocket_urls)
+    logging.getLogger("uvicorn.error").addFilter(replace_exception_record)
 
 
 def get_request_id() -> str:
