@@ -14,18 +14,20 @@ from huntdesk.errors import ApiError, InvalidInputError, ServiceUnavailableError
 from huntdesk.logs import get_request_id
 from huntdesk.schemas import ResponseSchema
 
-# Too many connections, shutdown in progress, lock wait timeout, query interrupted,
+# Too many connections, shutdown in progress, lock wait timeout, deadlock, query interrupted,
 # connection killed, cannot connect, server gone, connection lost.
-UNAVAILABLE_MYSQL_ERROR_CODES = {1040, 1053, 1205, 1317, 1927, 2003, 2006, 2013}
+UNAVAILABLE_MYSQL_ERROR_CODES = {1040, 1053, 1205, 1213, 1317, 1927, 2003, 2006, 2013}
 
 VALIDATION_MESSAGES = {
     "missing": "This field is required",
     "string_too_short": "This field is required",
     "string_too_long": "Use at most {max_length:,} characters",
+    "string_unicode": "Remove the incomplete emoji or symbol",
     "too_short": "Choose at least {min_length:,}",
     "too_long": "Choose at most {max_length:,}",
     "timezone_aware": "Include a UTC offset, such as Z or +01:00",
     "json_invalid": "The request body is not valid JSON",
+    "model_attributes_type": "Send a JSON object, with the Content-Type application/json",
     "value_error": "{error}",
 }
 

@@ -25,6 +25,8 @@ def build_api() -> FastAPI:
         title="Huntdesk",
         version=version("huntdesk"),
         generate_unique_id_function=get_operation_id,
+        # The strict check prevents CSRF, which needs cookies; this API has none.
+        strict_content_type=False,
         docs_url=None,
         redoc_url=None,
     )
