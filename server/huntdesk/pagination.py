@@ -3,16 +3,30 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Iterable, Sequence
 from typing import Any, TypeVar
+from uuid import UUID
 
-from pydantic import Field, TypeAdapter
-from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Label, Select, SQLColumnExpression, and_, or_
+from pydantic import Field, NonNegativeInt, TypeAdapter
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    String,
+    and_,
+    func,
+    or_,
+    select,
+    true,
+)
 from sqlalchemy.orm import Session
 
 from huntdesk.errors import InvalidInputError
+from huntdesk.json_rows import build_json_value
 from huntdesk.schemas import Page, RequestSchema, ResponseSchema
 
 ResponseT = TypeVar("ResponseT", bound=ResponseSchema)
+
+ALL_ROWS = true()
+CURSOR_ADAPTER = TypeAdapter(tuple[NonNegativeInt, list[str | int]])
 
 
 class PageQuery(RequestSchema):
@@ -22,64 +36,88 @@ class PageQuery(RequestSchema):
     limit: int = Field(default=50, ge=1, le=200)
 
 
-def encode_cursor(values: Sequence[object]) -> str:
-    return urlsafe_b64encode(to_json(values)).decode()
+class RecordKey(ResponseSchema):
+    """An item of a page whose full rows are too costly to build before the sort."""
+
+    id: UUID
 
 
-def decode_cursor(cursor: str, sort_columns: Sequence[Label[Any]]) -> list[object]:
+class SortOrder:
+    """The order of the rows that match `condition`.
+
+    `keys` must not be nullable, and their combination must be unique.
+    """
+
+    def __init__(
+        self,
+        *keys: SQLColumnExpression[Any],
+        is_descending: bool = False,
+        condition: ColumnElement[bool] = ALL_ROWS,
+    ) -> None:
+        self.keys = list(select(*keys).selected_columns)
+        self.is_descending = is_descending
+        self.condition = condition
+        self.clauses = [key.desc() if is_descending else key for key in self.keys]
+        self.key_array = func.json_array(*map(build_json_value, self.keys), type_=String)
+
+    def build_cursor_condition(self, key_values: list[str | int]) -> ColumnElement[bool]:
+        """Expand `(a, b) > (x, y)`, because MySQL uses no index range for a row comparison."""
+        alternatives = []
+        equalities: list[ColumnElement[bool]] = []
+        for key, key_value in zip(self.keys, key_values, strict=True):
+            value = TypeAdapter(key.type.python_type).validate_python(key_value)
+            alternatives.append(
+                and_(*equalities, key < value if self.is_descending else key > value)
+            )
+            equalities.append(key == value)
+        return or_(*alternatives)
+
+
+def encode_cursor(order_index: int, key_array: str) -> str:
+    return urlsafe_b64encode(f"[{order_index},{key_array}]".encode()).decode()
+
+
+def decode_cursor(
+    cursor: str | None, orders: Sequence[SortOrder]
+) -> tuple[int, ColumnElement[bool]]:
+    """Return the index in `orders` at which the page starts, and the condition for its rows."""
+    if not cursor:
+        return 0, ALL_ROWS
     try:
-        values = TypeAdapter(list[str | int]).validate_json(urlsafe_b64decode(cursor))
-        return [
-            TypeAdapter(column.type.python_type).validate_python(value)
-            for column, value in zip(sort_columns, values, strict=True)
-        ]
-    except ValueError as error:
+        order_index, key_values = CURSOR_ADAPTER.validate_json(urlsafe_b64decode(cursor))
+        return order_index, orders[order_index].build_cursor_condition(key_values)
+    except (ValueError, IndexError) as error:
         raise InvalidInputError({"cursor": "Use the nextCursor of the previous page"}) from error
-
-
-def build_cursor_condition(
-    cursor: str, sort_columns: Sequence[Label[Any]], is_descending: bool
-) -> ColumnElement[bool]:
-    """Expand `(a, b) > (x, y)`, because MySQL uses no index range for a row comparison."""
-    alternatives = []
-    equalities: list[ColumnElement[bool]] = []
-    for column, value in zip(sort_columns, decode_cursor(cursor, sort_columns), strict=True):
-        alternatives.append(and_(*equalities, column < value if is_descending else column > value))
-        equalities.append(column == value)
-    return or_(*alternatives)
 
 
 def fetch_page(
     session: Session,
-    statement: Select[*tuple[Any, ...]],
+    statement: Select[str],
     schema: type[ResponseT],
     query: PageQuery,
-    *,
-    sort_keys: Sequence[SQLColumnExpression[Any]],
-    is_descending: bool = False,
+    *orders: SortOrder,
 ) -> Page[ResponseT]:
-    """Return one page of `statement`, whose columns are named like the fields of `schema`.
+    """Return one page of the JSON rows of `statement`.
 
-    `sort_keys` must not be nullable, and their combination must be unique.
+    With several `orders`, the rows of each follow those of the previous one, and each is read
+    by a query of its own, which can use its own index.
     """
-    sort_columns: list[Label[Any]] = [
-        key.label(f"sort_key_{index}") for index, key in enumerate(sort_keys)
-    ]
-    if query.cursor:
-        statement = statement.where(
-            build_cursor_condition(query.cursor, sort_columns, is_descending)
+    first_index, cursor_condition = decode_cursor(query.cursor, orders)
+    items: list[ResponseT] = []
+    last_position = (first_index, "")
+    for index, order in enumerate(orders[first_index:], first_index):
+        rows = session.execute(
+            statement.add_columns(order.key_array)
+            .where(order.condition, cursor_condition if index == first_index else ALL_ROWS)
+            .order_by(*order.clauses)
+            .limit(query.limit + 1 - len(items))
         )
-    rows = session.execute(
-        statement.add_columns(*sort_columns)
-        .order_by(*(column.desc() if is_descending else column for column in sort_columns))
-        .limit(query.limit + 1)
-    ).all()
-    page_rows = rows[: query.limit]
-    has_next_page = len(rows) > query.limit
-    return Page(
-        items=[schema.model_validate(row._asdict()) for row in page_rows],
-        next_cursor=encode_cursor(page_rows[-1][-len(sort_keys) :]) if has_next_page else None,
-    )
+        for document, key_array in rows.all():
+            if len(items) == query.limit:
+                return Page(items=items, next_cursor=encode_cursor(*last_position))
+            items.append(schema.model_validate_json(document))
+            last_position = (index, key_array)
+    return Page(items=items, next_cursor=None)
 
 
 def build_single_page(schema: type[ResponseT], records: Iterable[object]) -> Page[ResponseT]:

@@ -122,7 +122,9 @@ def count_activity(session: Session, location: Location, date_range: DateRange) 
         for offset in range(0, len(participant_ids), PARTICIPANT_BATCH_SIZE):
             batch = participant_ids[offset : offset + PARTICIPANT_BATCH_SIZE]
             add_completions(session, activity, hunt_id, batch)
-            statement = select_completed_stops(hunt_id).where(Completion.participant_id.in_(batch))
-            for participant_id, stop_id in session.execute(statement):
+            statement = select_completed_stops(
+                Completion.hunt_id == hunt_id, Completion.participant_id.in_(batch)
+            )
+            for participant_id, stop_id in session.execute(statement, {"hunt_id": hunt_id}):
                 activity.stops[join_days[participant_id], stop_id].completed_participant_count += 1
     return activity

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Label, and_, bindparam, func
 
 from huntdesk.analytics.date_ranges import DateRange
+from huntdesk.database import build_between_condition
 from huntdesk.models.analytics import DailyHuntStat, DailyLocationStat, DailyStopStat, FigureColumns
 from huntdesk.money import build_integer_sum
 
@@ -16,7 +17,7 @@ def build_range_condition(model: DailyModel) -> ColumnElement[bool]:
     """Match one location's rows in a date range, given by `build_range_parameters`."""
     return and_(
         model.location_id == bindparam("range_location_id"),
-        model.day.between(bindparam("start_date"), bindparam("end_date")),
+        build_between_condition(model.day, bindparam("start_date"), bindparam("end_date")),
     )
 
 

@@ -9,6 +9,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import ColumnElement, SQLColumnExpression
 
 from huntdesk.clock import get_current_time, get_local_day
+from huntdesk.database import build_between_condition
 
 ONE_DAY = timedelta(days=1)
 
@@ -36,7 +37,7 @@ class DateRange:
         return self.start_date <= day <= self.end_date
 
     def build_condition(self, day: SQLColumnExpression[date]) -> ColumnElement[bool]:
-        return day.between(self.start_date, self.end_date)
+        return build_between_condition(day, self.start_date, self.end_date)
 
     def get_time_bounds(self, timezone: str) -> tuple[datetime, datetime]:
         """Return the inclusive start and the exclusive end of the range in `timezone`."""

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import JSON, func, select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from huntdesk.analytics.activity import FigureTotals
@@ -22,7 +22,7 @@ from huntdesk.analytics.schemas import (
     PeriodFigures,
 )
 from huntdesk.errors import NotFoundError
-from huntdesk.json_rows import build_json_row
+from huntdesk.json_rows import build_json_array, build_json_row
 from huntdesk.models.analytics import DailyHuntStat, DailyStopStat, PeriodTopStop
 from huntdesk.models.hunts import Hunt
 from huntdesk.models.locations import Location
@@ -54,7 +54,7 @@ FUNNEL_STOP_OBJECT = build_json_row(
 )
 # One JSON array for each hunt, because the driver decodes it much faster than a row for each stop.
 FUNNEL = (
-    select(func.coalesce(func.json_arrayagg(FUNNEL_STOP_OBJECT), func.json_array(), type_=JSON))
+    select(build_json_array(FUNNEL_STOP_OBJECT))
     .outerjoin_from(Stop, STOP_TOTALS, STOP_TOTALS.c.stop_id == Stop.id)
     .where(Stop.hunt_id == Hunt.id)
     .label("funnel")

@@ -2,7 +2,6 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from huntdesk.announcements.schemas import AnnouncementResponse
@@ -10,26 +9,28 @@ from huntdesk.audit.service import record_audit_event
 from huntdesk.auth.dependencies import AuthenticatedStaff
 from huntdesk.hunts.rules import check_hunt_editable
 from huntdesk.hunts.scope import lock_visible_hunt
+from huntdesk.json_rows import (
+    fetch_json_rows,
+    select_json_rows,
+)
 from huntdesk.live.publisher import publish_after_commit
 from huntdesk.live.schemas import AnnouncementMessage
 from huntdesk.models.announcements import Announcement
 from huntdesk.models.staff import StaffProfile
-from huntdesk.pagination import PageQuery, fetch_page
+from huntdesk.pagination import PageQuery, SortOrder, fetch_page
 from huntdesk.schemas import Page
 
-SELECT_ANNOUNCEMENT_RESPONSES = select(
+SELECT_ANNOUNCEMENT_RESPONSES = select_json_rows(
     Announcement.__table__, StaffProfile.name.label("author_name")
 ).join_from(Announcement, StaffProfile)
+ANNOUNCEMENT_ORDER = SortOrder(Announcement.created_at, Announcement.id, is_descending=True)
 
 
 def list_announcements(
     session: Session, hunt_id: UUID, query: PageQuery
 ) -> Page[AnnouncementResponse]:
     statement = SELECT_ANNOUNCEMENT_RESPONSES.where(Announcement.hunt_id == hunt_id)
-    sort_keys = (Announcement.created_at, Announcement.id)
-    return fetch_page(
-        session, statement, AnnouncementResponse, query, sort_keys=sort_keys, is_descending=True
-    )
+    return fetch_page(session, statement, AnnouncementResponse, query, ANNOUNCEMENT_ORDER)
 
 
 def create_announcement(
@@ -41,7 +42,7 @@ def create_announcement(
     session.add(announcement)
     session.flush()
     statement = SELECT_ANNOUNCEMENT_RESPONSES.where(Announcement.id == announcement.id)
-    response = AnnouncementResponse.model_validate(session.execute(statement).one())
+    [response] = fetch_json_rows(session, statement, AnnouncementResponse)
     record_audit_event(
         session, staff.id, "hunt.announcement_sent", hunt_id, hunt.name, {"message": message}
     )

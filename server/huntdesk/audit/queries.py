@@ -3,13 +3,17 @@ from sqlalchemy.orm import Session
 
 from huntdesk.analytics.date_ranges import DateRange
 from huntdesk.audit.schemas import AuditEventListQuery, AuditEventResponse
+from huntdesk.json_rows import (
+    select_json_rows,
+)
 from huntdesk.models.audit import AuditEvent
 from huntdesk.models.staff import StaffProfile
-from huntdesk.pagination import fetch_page
+from huntdesk.pagination import SortOrder, fetch_page
 from huntdesk.schemas import Page
 
 ACTOR_NAME = select(StaffProfile.name).where(StaffProfile.id == AuditEvent.actor_id)
-SELECT_AUDIT_EVENTS = select(AuditEvent.__table__, ACTOR_NAME.label("actor_name"))
+SELECT_AUDIT_EVENTS = select_json_rows(AuditEvent.__table__, ACTOR_NAME.label("actor_name"))
+AUDIT_EVENT_ORDER = SortOrder(AuditEvent.created_at, AuditEvent.id, is_descending=True)
 
 
 def list_audit_events(session: Session, query: AuditEventListQuery) -> Page[AuditEventResponse]:
@@ -24,7 +28,4 @@ def list_audit_events(session: Session, query: AuditEventListQuery) -> Page[Audi
         statement = statement.where(AuditEvent.entity_id == query.entity_id)
     if query.actor_id:
         statement = statement.where(AuditEvent.actor_id == query.actor_id)
-    sort_keys = (AuditEvent.created_at, AuditEvent.id)
-    return fetch_page(
-        session, statement, AuditEventResponse, query, sort_keys=sort_keys, is_descending=True
-    )
+    return fetch_page(session, statement, AuditEventResponse, query, AUDIT_EVENT_ORDER)

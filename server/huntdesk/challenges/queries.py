@@ -9,15 +9,20 @@ from huntdesk.auth.dependencies import AuthenticatedStaff
 from huntdesk.challenges.schemas import ChallengeListQuery, ChallengeResponse
 from huntdesk.errors import NotFoundError
 from huntdesk.hunts.scope import build_hunt_condition
+from huntdesk.json_rows import (
+    fetch_json_rows,
+    find_json_row,
+    select_json_rows,
+)
 from huntdesk.models.challenges import Challenge, ChallengeStatus
 from huntdesk.models.hunts import READ_ONLY_STATUSES, Hunt
 from huntdesk.models.staff import StaffProfile
 from huntdesk.models.stops import Stop
-from huntdesk.pagination import build_single_page, fetch_page
+from huntdesk.pagination import SortOrder, fetch_page
 from huntdesk.schemas import Page
 
 SELECT_CHALLENGE_RESPONSES = (
-    select(
+    select_json_rows(
         Challenge.__table__,
         Stop.title.label("stop_title"),
         Stop.hunt_id,
@@ -28,7 +33,7 @@ SELECT_CHALLENGE_RESPONSES = (
     .join(Hunt, Hunt.id == Stop.hunt_id)
     .join(StaffProfile, StaffProfile.id == Challenge.author_id)
 )
-SORT_KEYS = (Challenge.created_at, Challenge.id)
+CHALLENGE_ORDER = SortOrder(Challenge.created_at, Challenge.id)
 
 
 def build_status_condition(status: ChallengeStatus) -> ColumnElement[bool]:
@@ -46,23 +51,26 @@ def list_challenges(
         statement = statement.where(build_status_condition(query.status))
     if query.author_id:
         statement = statement.where(Challenge.author_id == query.author_id)
-    return fetch_page(session, statement, ChallengeResponse, query, sort_keys=SORT_KEYS)
+    return fetch_page(session, statement, ChallengeResponse, query, CHALLENGE_ORDER)
 
 
 def list_stop_challenges(session: Session, stop_id: UUID) -> Page[ChallengeResponse]:
-    statement = SELECT_CHALLENGE_RESPONSES.where(Challenge.stop_id == stop_id).order_by(*SORT_KEYS)
-    return build_single_page(ChallengeResponse, session.execute(statement))
+    statement = SELECT_CHALLENGE_RESPONSES.where(Challenge.stop_id == stop_id).order_by(
+        *CHALLENGE_ORDER.clauses
+    )
+    return Page(items=fetch_json_rows(session, statement, ChallengeResponse), next_cursor=None)
 
 
 def get_challenge(
     session: Session, staff: AuthenticatedStaff, challenge_id: UUID
 ) -> ChallengeResponse:
-    row = session.execute(
-        SELECT_CHALLENGE_RESPONSES.where(Challenge.id == challenge_id, build_hunt_condition(staff))
-    ).first()
-    if row is None:
+    statement = SELECT_CHALLENGE_RESPONSES.where(
+        Challenge.id == challenge_id, build_hunt_condition(staff)
+    )
+    challenge = find_json_row(session, statement, ChallengeResponse)
+    if challenge is None:
         raise NotFoundError("challenge")
-    return ChallengeResponse.model_validate(row)
+    return challenge
 
 
 def count_pending_challenges(session: Session) -> int:

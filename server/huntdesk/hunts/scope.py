@@ -6,13 +6,14 @@ from sqlalchemy import ColumnElement, Select, and_, select
 from sqlalchemy.orm import Session
 
 from huntdesk.auth.dependencies import AuthenticatedStaff
-from huntdesk.database import lock_rows
+from huntdesk.database import cache_statement, lock_rows
 from huntdesk.errors import NotFoundError
 from huntdesk.locations.scope import build_location_condition
 from huntdesk.models.hunts import ConciergeAssignment, Hunt, HuntStatus
 from huntdesk.models.staff import StaffRole
 
 
+@cache_statement
 def build_hunt_condition(staff: AuthenticatedStaff) -> ColumnElement[bool]:
     """Return the scope of `staff` as a condition, for a statement that joins Hunt."""
     if staff.role == StaffRole.CONCIERGE:

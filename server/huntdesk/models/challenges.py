@@ -31,7 +31,11 @@ class ChallengeStatus(StrEnum):
 
 class Challenge(Versioned, Base):
     __tablename__ = "challenges"
-    __table_args__ = (Index(None, "status", "created_at"), TABLE_OPTIONS)
+    __table_args__ = (
+        Index(None, "status", "created_at"),
+        Index(None, "status", "stop_id"),
+        TABLE_OPTIONS,
+    )
 
     id: Mapped[PrimaryKey]
     stop_id: Mapped[UUID] = mapped_column(ForeignKey("stops.id", ondelete="CASCADE"), index=True)

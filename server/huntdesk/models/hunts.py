@@ -2,11 +2,12 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, and_, case, type_coerce
+from sqlalchemy import ForeignKey, Index, and_, case, type_coerce
 from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from huntdesk.models.base import (
     CURRENT_TIME,
+    TABLE_OPTIONS,
     Base,
     CreationTime,
     CurrencyCode,
@@ -36,6 +37,14 @@ READ_ONLY_STATUSES = (HuntStatus.ENDED, HuntStatus.ARCHIVED)
 
 class Hunt(Versioned, Base):
     __tablename__ = "hunts"
+    __table_args__ = (
+        # These cover the list of current hunts and the list of past hunts, with their search.
+        Index(None, "stored_status", "ends_at", "starts_at", "name"),
+        Index(None, "starts_at", "id", "stored_status", "ends_at", "name"),
+        # Finds the suspended hunts, for which one character is enough.
+        Index(None, "suspension_reason", mysql_length=1),
+        TABLE_OPTIONS,
+    )
 
     id: Mapped[PrimaryKey]
     location_id: Mapped[UUID] = mapped_column(ForeignKey("locations.id"), index=True)

@@ -16,10 +16,12 @@ class AppPlatform(StrEnum):
 
 
 class CounterColumns:
-    # In UTC. sort_order makes it the first column of the primary key.
+    """sort_order makes these the first columns of the primary key."""
+
+    # In UTC.
     day: Mapped[date] = mapped_column(primary_key=True, sort_order=-1)
-    app_version: Mapped[str] = mapped_column(String(16), primary_key=True)
-    platform: Mapped[AppPlatform] = mapped_column(primary_key=True)
+    app_version: Mapped[str] = mapped_column(String(16), primary_key=True, sort_order=-1)
+    platform: Mapped[AppPlatform] = mapped_column(primary_key=True, sort_order=-1)
     event_count: Mapped[int] = mapped_column(BigInteger)
 
 

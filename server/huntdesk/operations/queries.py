@@ -8,6 +8,9 @@ from huntdesk.challenges.queries import count_pending_challenges, list_challenge
 from huntdesk.challenges.schemas import ChallengeListQuery
 from huntdesk.hunts.queries import SELECT_HUNT_RESPONSES
 from huntdesk.hunts.schemas import HuntResponse
+from huntdesk.json_rows import (
+    fetch_json_rows,
+)
 from huntdesk.models.auth import Account
 from huntdesk.models.base import CURRENT_TIME
 from huntdesk.models.challenges import ChallengeStatus
@@ -26,9 +29,14 @@ from huntdesk.sales.schemas import SaleListQuery
 
 LIST_LIMIT = 20
 
-# Hunt.status is derived and has no index. The index on ends_at excludes the past hunts.
+# Hunt.status is derived and has no index. The conditions on stored columns bound the scan.
 ENDS_IN_FUTURE = Hunt.ends_at > CURRENT_TIME
-IS_LIVE = and_(ENDS_IN_FUTURE, Hunt.status == HuntStatus.LIVE, Hunt.suspension_reason.is_(None))
+IS_LIVE = and_(
+    ENDS_IN_FUTURE,
+    Hunt.stored_status == HuntStatus.PUBLISHED,
+    Hunt.status == HuntStatus.LIVE,
+    Hunt.suspension_reason.is_(None),
+)
 IS_SUSPENDED = and_(
     ENDS_IN_FUTURE, Hunt.status.not_in(READ_ONLY_STATUSES), Hunt.suspension_reason.is_not(None)
 )
@@ -58,8 +66,7 @@ SELECT_FAILED_MAIL = (
 
 def list_hunts_by_end_time(session: Session, condition: ColumnElement[bool]) -> list[HuntResponse]:
     statement = SELECT_HUNT_RESPONSES.where(condition).order_by(Hunt.ends_at, Hunt.id)
-    rows = session.execute(statement.limit(LIST_LIMIT))
-    return [HuntResponse.model_validate(row._asdict()) for row in rows]
+    return fetch_json_rows(session, statement.limit(LIST_LIMIT), HuntResponse)
 
 
 def get_summary(session: Session, services: list[ServiceStatus]) -> OperationsSummaryResponse:

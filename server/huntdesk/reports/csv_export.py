@@ -12,14 +12,18 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Select, literal, select
+from sqlalchemy import Select, SQLColumnExpression, literal
 
 from huntdesk.database import begin_transaction
+from huntdesk.json_rows import (
+    select_json_rows,
+)
+from huntdesk.locations.columns import build_location_columns
 from huntdesk.models.sales import Refund, Sale
 from huntdesk.money import convert_to_major_units
-from huntdesk.pagination import PageQuery, fetch_page
-from huntdesk.reports.filters import ReportFilter
-from huntdesk.sales.queries import HUNT_NAME, LOCATION_NAME, TIMEZONE, select_staff_name
+from huntdesk.pagination import PageQuery, SortOrder, fetch_page
+from huntdesk.reports.filters import ReportFilter, build_report_condition
+from huntdesk.sales.queries import HUNT_NAME, select_staff_name
 from huntdesk.schemas import ResponseSchema
 
 BATCH_SIZE = 1000
@@ -71,13 +75,15 @@ class TransactionRow(ResponseSchema):
     sale_id: UUID
 
 
-def select_shared_columns(model: type[Sale | Refund]) -> Select[*tuple[Any, ...]]:
-    return select(
+def select_transactions(
+    model: type[Sale | Refund], *columns: SQLColumnExpression[Any]
+) -> Select[str]:
+    return select_json_rows(
+        *columns,
         model.local_day,
         model.created_at,
         select_staff_name(model).label("staff_name"),
-        TIMEZONE,
-        LOCATION_NAME,
+        *build_location_columns(Sale.location_id),
         HUNT_NAME,
         Sale.method,
         Sale.currency,
@@ -87,33 +93,33 @@ def select_shared_columns(model: type[Sale | Refund]) -> Select[*tuple[Any, ...]
     )
 
 
-SELECT_SALE_ROWS = select_shared_columns(Sale).add_columns(
+SELECT_SALE_ROWS = select_transactions(
+    Sale,
     literal("sale").label("type"),
     Sale.quantity.label("ticket_count"),
     Sale.amount_cents,
     Sale.conflict_reason.label("reason"),
 )
-SELECT_REFUND_ROWS = (
-    select_shared_columns(Refund)
-    .add_columns(
-        literal("refund").label("type"),
-        (-Refund.ticket_count).label("ticket_count"),
-        (-Refund.amount_cents).label("amount_cents"),
-        Refund.reason,
-    )
-    .join_from(Refund, Sale)
-)
+SELECT_REFUND_ROWS = select_transactions(
+    Refund,
+    literal("refund").label("type"),
+    (-Refund.ticket_count).label("ticket_count"),
+    (-Refund.amount_cents).label("amount_cents"),
+    Refund.reason,
+).join_from(Refund, Sale)
 
 
 def iterate_transactions(
-    statement: Select[*tuple[Any, ...]], model: type[Sale | Refund]
+    statement: Select[str], model: type[Sale | Refund], report_filter: ReportFilter
 ) -> Iterator[TransactionRow]:
     """Read each batch in its own transaction, so that a slow client holds no connection."""
-    sort_keys = (model.local_day, model.created_at, model.id)
+    condition = build_report_condition(report_filter.scope, model)
+    statement = statement.where(condition).params(report_filter.parameters)
+    order = SortOrder(model.local_day, model.created_at, model.id)
     query = PageQuery.model_construct(limit=BATCH_SIZE)
     while True:
         with begin_transaction() as session:
-            page = fetch_page(session, statement, TransactionRow, query, sort_keys=sort_keys)
+            page = fetch_page(session, statement, TransactionRow, query, order)
         yield from page.items
         if page.next_cursor is None:
             return
@@ -146,8 +152,8 @@ def build_cells(row: TransactionRow) -> tuple[object, ...]:
 
 def generate_csv_chunks(report_filter: ReportFilter) -> Iterator[str]:
     rows = heapq.merge(
-        iterate_transactions(SELECT_SALE_ROWS.where(report_filter.sale_condition), Sale),
-        iterate_transactions(SELECT_REFUND_ROWS.where(report_filter.refund_condition), Refund),
+        iterate_transactions(SELECT_SALE_ROWS, Sale, report_filter),
+        iterate_transactions(SELECT_REFUND_ROWS, Refund, report_filter),
         key=attrgetter("local_day", "created_at"),
     )
     buffer = StringIO()

@@ -1,16 +1,32 @@
 """The sales report."""
 
 from collections import Counter, defaultdict
-from typing import Literal
 
-from sqlalchemy import ColumnElement, Subquery, case, func, literal, select, text, union_all
+from sqlalchemy import (
+    CTE,
+    ColumnElement,
+    CompoundSelect,
+    case,
+    func,
+    literal,
+    select,
+    union_all,
+)
 from sqlalchemy.orm import Session
 
 from huntdesk.auth.dependencies import AuthenticatedStaff
+from huntdesk.database import cache_statement
+from huntdesk.json_rows import (
+    build_json_row,
+)
 from huntdesk.models.locations import Location
 from huntdesk.models.sales import PaymentMethod, Refund, Sale
 from huntdesk.money import build_integer_sum
-from huntdesk.reports.filters import ReportFilter, build_report_filter
+from huntdesk.reports.filters import (
+    ReportScope,
+    build_report_condition,
+    build_report_filter,
+)
 from huntdesk.reports.schemas import (
     CurrencySalesTotal,
     DailySalesTotal,
@@ -19,18 +35,13 @@ from huntdesk.reports.schemas import (
     SalesReportResponse,
 )
 
-# Applies to the next transaction only, whose statements then read one snapshot.
-SET_REPEATABLE_READ = text("SET TRANSACTION ISOLATION LEVEL REPEATABLE READ")
-
 FIGURE_NAMES = CurrencySalesTotal.model_fields.keys() - {"currency"}
 
 
-def select_subtotals(
-    report_filter: ReportFilter, column_name: Literal["local_day", "location_id"]
-) -> Subquery:
-    """Group sales, and separately refunds, by `column_name`, currency and method."""
-    sale_keys = (getattr(Sale, column_name), Sale.currency, Sale.method)
-    refund_keys = (getattr(Refund, column_name), Sale.currency, Sale.method)
+def select_subtotals(scope: ReportScope) -> CTE:
+    """Group sales, and separately refunds, in the column order of ix_sales_report."""
+    sale_keys = (Sale.local_day, Sale.currency, Sale.method, Sale.location_id)
+    refund_keys = (Refund.local_day, Sale.currency, Sale.method, Refund.location_id)
     return union_all(
         select(
             *sale_keys,
@@ -38,16 +49,16 @@ def select_subtotals(
             func.sum(Sale.amount_cents).label("gross_cents"),
             literal(0).label("refunded_cents"),
         )
-        .where(report_filter.sale_condition)
+        .where(build_report_condition(scope, Sale))
         .group_by(*sale_keys),
         select(*refund_keys, literal(0), literal(0), func.sum(Refund.amount_cents))
         .join_from(Refund, Sale)
-        .where(report_filter.refund_condition)
+        .where(build_report_condition(scope, Refund))
         .group_by(*refund_keys),
-    ).subquery()
+    ).cte()
 
 
-def build_figure_columns(subtotals: Subquery) -> list[ColumnElement[int]]:
+def build_figure_columns(subtotals: CTE) -> list[ColumnElement[int]]:
     net_cents = subtotals.c.gross_cents - subtotals.c.refunded_cents
     figures = {
         "sale_count": subtotals.c.sale_count,
@@ -60,29 +71,28 @@ def build_figure_columns(subtotals: Subquery) -> list[ColumnElement[int]]:
     return [build_integer_sum(column).label(name) for name, column in figures.items()]
 
 
-def fetch_daily_totals(session: Session, report_filter: ReportFilter) -> list[DailySalesTotal]:
-    subtotals = select_subtotals(report_filter, "local_day")
-    day = subtotals.c.local_day.label("day")
-    statement = (
-        select(day, subtotals.c.currency, subtotals.c.method, *build_figure_columns(subtotals))
-        .group_by(day, subtotals.c.currency, subtotals.c.method)
-        .order_by(day.desc(), subtotals.c.currency, subtotals.c.method)
-    )
-    return [DailySalesTotal.model_validate(row) for row in session.execute(statement)]
-
-
-def fetch_location_totals(
-    session: Session, report_filter: ReportFilter
-) -> list[LocationSalesTotal]:
-    subtotals = select_subtotals(report_filter, "location_id")
-    keys = (Location.name.label("location_name"), subtotals.c.location_id, subtotals.c.currency)
-    statement = (
-        select(*keys, *build_figure_columns(subtotals))
+@cache_statement
+def select_totals(scope: ReportScope) -> CompoundSelect[str, bool, int]:
+    """Select the daily and the location totals together, so that they share one snapshot."""
+    subtotals = select_subtotals(scope)
+    figures = build_figure_columns(subtotals)
+    day, currency, method = subtotals.c["local_day", "currency", "method"]
+    daily_totals = select(
+        build_json_row(day.label("day"), currency, method, *figures),
+        literal(True).label("is_daily"),
+        func.row_number().over(order_by=(day.desc(), currency, method)).label("row_index"),
+    ).group_by(day, currency, method)
+    location_keys = (Location.name, subtotals.c.location_id, currency)
+    location_totals = (
+        select(
+            build_json_row(Location.name.label("location_name"), *location_keys[1:], *figures),
+            literal(False),
+            func.row_number().over(order_by=location_keys),
+        )
         .join_from(subtotals, Location, Location.id == subtotals.c.location_id)
-        .group_by(*keys)
-        .order_by(*keys)
+        .group_by(*location_keys)
     )
-    return [LocationSalesTotal.model_validate(row) for row in session.execute(statement)]
+    return union_all(daily_totals, location_totals).order_by("row_index")
 
 
 def sum_by_currency(location_totals: list[LocationSalesTotal]) -> list[CurrencySalesTotal]:
@@ -100,12 +110,16 @@ def sum_by_currency(location_totals: list[LocationSalesTotal]) -> list[CurrencyS
 def get_sales_report(
     session: Session, staff: AuthenticatedStaff, query: ReportQuery
 ) -> SalesReportResponse:
-    """`session` must be unused: the daily and location totals agree only within one snapshot."""
-    session.execute(SET_REPEATABLE_READ)
     report_filter = build_report_filter(session, staff, query)
-    location_totals = fetch_location_totals(session, report_filter)
+    rows = session.execute(select_totals(report_filter.scope), report_filter.parameters)
+    daily_totals, location_totals = [], []
+    for document, is_daily, _ in rows.all():
+        if is_daily:
+            daily_totals.append(DailySalesTotal.model_validate_json(document))
+        else:
+            location_totals.append(LocationSalesTotal.model_validate_json(document))
     return SalesReportResponse(
-        items=fetch_daily_totals(session, report_filter),
+        items=daily_totals,
         next_cursor=None,
         totals=sum_by_currency(location_totals),
         location_totals=location_totals,

@@ -1,17 +1,17 @@
 """Everything that a new sale reads, in two round trips."""
 
-from dataclasses import dataclass
-from functools import lru_cache
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, exists, select
+from pydantic import BaseModel
+from sqlalchemy import Select, bindparam, exists, func, select
 from sqlalchemy.orm import Session
 
 from huntdesk.auth.dependencies import AuthenticatedStaff
+from huntdesk.database import cache_statement
 from huntdesk.errors import NotFoundError
 from huntdesk.hunts.capacity import ALLOCATED_TICKET_COUNT
 from huntdesk.hunts.scope import build_hunt_condition
+from huntdesk.json_rows import select_json_rows
 from huntdesk.models.hunts import Hunt, HuntStatus
 from huntdesk.models.locations import Location
 from huntdesk.models.sales import Sale
@@ -19,10 +19,11 @@ from huntdesk.models.staff import StaffProfile
 from huntdesk.sales.schemas import CreateSaleRequest
 
 LOCK_HUNT = select(Hunt.id).where(Hunt.id == bindparam("hunt_id")).with_for_update()
+SELLER_ID = bindparam("seller_id", type_=StaffProfile.id.type)
+SELLER_NAME = select(StaffProfile.name).where(StaffProfile.id == SELLER_ID).scalar_subquery()
 
 
-@dataclass(frozen=True)
-class SaleContext:
+class SaleContext(BaseModel):
     hunt_name: str
     hunt_status: HuntStatus
     suspension_reason: str | None
@@ -38,12 +39,10 @@ class SaleContext:
     is_repeat: bool
 
 
-@lru_cache(maxsize=1024)
-def select_sale_context(staff: AuthenticatedStaff) -> Select[*tuple[Any, ...]]:
-    """Cached, because building this statement takes longer than executing it."""
-    seller = select(StaffProfile.name).where(StaffProfile.id == bindparam("seller_id"))
+@cache_statement
+def select_sale_context(staff: AuthenticatedStaff) -> Select[str]:
     return (
-        select(
+        select_json_rows(
             Hunt.name.label("hunt_name"),
             Hunt.status.label("hunt_status"),
             Hunt.suspension_reason,
@@ -54,7 +53,8 @@ def select_sale_context(staff: AuthenticatedStaff) -> Select[*tuple[Any, ...]]:
             Hunt.location_id,
             Location.name.label("location_name"),
             Location.timezone,
-            seller.label("seller_name"),
+            SELLER_ID.label("seller_id"),
+            func.coalesce(SELLER_NAME, "").label("seller_name"),
             exists().where(Sale.client_ref == bindparam("client_ref")).label("is_repeat"),
         )
         .join_from(Hunt, Location)
@@ -70,11 +70,11 @@ def lock_sale_context(
     connection = session.connection()
 
     def read_context(seller_id: UUID) -> SaleContext:
-        row = connection.execute(
+        document = connection.scalars(
             statement,
             {"hunt_id": request.hunt_id, "client_ref": request.client_ref, "seller_id": seller_id},
         ).one()
-        return SaleContext(**row._asdict(), seller_id=seller_id)
+        return SaleContext.model_validate_json(document)
 
     if connection.scalar(LOCK_HUNT, {"hunt_id": request.hunt_id}) is None:
         raise NotFoundError("hunt")

@@ -1,60 +1,45 @@
 """Builds sale responses."""
 
-from itertools import chain
 from uuid import UUID
 
-from sqlalchemy import JSON, ColumnElement, Select, func, select, union
+from sqlalchemy import ColumnElement, Select, select, union
 from sqlalchemy.orm import Session
 
 from huntdesk.auth.dependencies import AuthenticatedStaff
 from huntdesk.errors import NotFoundError
+from huntdesk.json_rows import build_json_array, build_json_row, find_json_row, select_json_rows
+from huntdesk.locations.columns import build_location_columns
 from huntdesk.models.hunts import Hunt
-from huntdesk.models.locations import Location
 from huntdesk.models.sales import Refund, Sale, UnlockCode
+from huntdesk.models.shifts import Shift
 from huntdesk.models.staff import StaffProfile
 from huntdesk.money import build_integer_sum
-from huntdesk.pagination import fetch_page
+from huntdesk.pagination import SortOrder, fetch_page
 from huntdesk.sales.schemas import SaleDetailResponse, SaleListQuery, SaleResponse
 from huntdesk.sales.scope import build_sale_condition, fetch_location_ids
 from huntdesk.sales.unlock_codes import normalize_unlock_code
 from huntdesk.schemas import Page
 
 
-def select_staff_name(model: type[Sale | Refund]) -> Select[str]:
+def select_staff_name(model: type[Sale | Refund | Shift]) -> Select[str]:
     return select(StaffProfile.name).where(StaffProfile.id == model.staff_id)
 
 
-# Subqueries instead of joins: with one table in FROM, MySQL reads a page in index order.
 HUNT_NAME = select(Hunt.name).where(Hunt.id == Sale.hunt_id).label("hunt_name")
-LOCATION_NAME = select(Location.name).where(Location.id == Sale.location_id).label("location_name")
-TIMEZONE = select(Location.timezone).where(Location.id == Sale.location_id).label("timezone")
+UNLOCK_CODE_ARRAY = build_json_array(build_json_row(UnlockCode.__table__))
 
-UNLOCK_CODE_FIELDS = {
-    "id": UnlockCode.id,
-    "sale_id": UnlockCode.sale_id,
-    "hunt_id": UnlockCode.hunt_id,
-    "code": UnlockCode.code,
-    "status": UnlockCode.status,
-    "redeemed_at": func.concat(UnlockCode.redeemed_at, "Z"),
-}
-UNLOCK_CODE_ARRAY = func.coalesce(
-    func.json_arrayagg(func.json_object(*chain.from_iterable(UNLOCK_CODE_FIELDS.items()))),
-    func.json_array(),
-    type_=JSON,
-)
-
-SELECT_SALE_RESPONSES = select(
+SELECT_SALE_RESPONSES = select_json_rows(
     *(column for column in Sale.__table__.columns if column.name in SaleResponse.model_fields),
     Sale.status,
     HUNT_NAME,
-    LOCATION_NAME,
-    TIMEZONE,
+    *build_location_columns(Sale.location_id),
     select_staff_name(Sale).label("seller_name"),
     select(build_integer_sum(Refund.amount_cents))
     .where(Refund.sale_id == Sale.id)
     .label("refunded_cents"),
     select(UNLOCK_CODE_ARRAY).where(UnlockCode.sale_id == Sale.id).label("codes"),
 )
+SALE_ORDER = SortOrder(Sale.local_day, Sale.created_at, Sale.id, is_descending=True)
 
 SELECT_REFUND_RESPONSES = select(
     Refund.__table__, select_staff_name(Refund).label("staff_name")
@@ -90,19 +75,12 @@ def list_sales(
         conditions.append(Sale.conflict_reason.is_not(None))
         if not staff.is_manager:
             conditions.append(Sale.staff_id == staff.id)
-    return fetch_page(
-        session,
-        SELECT_SALE_RESPONSES.where(*conditions),
-        SaleResponse,
-        query,
-        sort_keys=(Sale.local_day, Sale.created_at, Sale.id),
-        is_descending=True,
-    )
+    statement = SELECT_SALE_RESPONSES.where(*conditions)
+    return fetch_page(session, statement, SaleResponse, query, SALE_ORDER)
 
 
 def find_sale(session: Session, *conditions: ColumnElement[bool]) -> SaleResponse | None:
-    row = session.execute(SELECT_SALE_RESPONSES.where(*conditions)).first()
-    return SaleResponse.model_validate(row._asdict()) if row else None
+    return find_json_row(session, SELECT_SALE_RESPONSES.where(*conditions), SaleResponse)
 
 
 def get_sale(session: Session, staff: AuthenticatedStaff, sale_id: UUID) -> SaleResponse:

@@ -4,11 +4,11 @@ from collections.abc import Sequence
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, or_, select, true, union
+from sqlalchemy import ColumnElement, CompoundSelect, or_, select, true, union
 from sqlalchemy.orm import Session
 
 from huntdesk.auth.dependencies import AuthenticatedStaff
-from huntdesk.database import lock_rows
+from huntdesk.database import cache_statement, lock_rows
 from huntdesk.errors import NotFoundError
 from huntdesk.hunts.scope import build_hunt_condition
 from huntdesk.models.hunts import Hunt
@@ -22,11 +22,20 @@ class LockedSale(NamedTuple):
     is_hunt_in_scope: bool
 
 
+@cache_statement
 def build_sale_condition(staff: AuthenticatedStaff) -> ColumnElement[bool]:
     if staff.role == StaffRole.DIRECTOR:
         return true()
     hunt_ids = select(Hunt.id).where(build_hunt_condition(staff)).correlate(None)
     return or_(Sale.staff_id == staff.id, Sale.hunt_id.in_(hunt_ids))
+
+
+@cache_statement
+def select_location_ids(staff: AuthenticatedStaff) -> CompoundSelect[UUID]:
+    return union(
+        select(Hunt.location_id).where(build_hunt_condition(staff)),
+        select(Sale.location_id).where(Sale.staff_id == staff.id).distinct(),
+    )
 
 
 def fetch_location_ids(
@@ -40,11 +49,7 @@ def fetch_location_ids(
         return [location_id]
     if staff.role == StaffRole.DIRECTOR:
         return None
-    statement = union(
-        select(Hunt.location_id).where(build_hunt_condition(staff)),
-        select(Sale.location_id).where(Sale.staff_id == staff.id).distinct(),
-    )
-    return session.scalars(statement).all()
+    return session.scalars(select_location_ids(staff)).all()
 
 
 def lock_visible_sale(session: Session, staff: AuthenticatedStaff, sale_id: UUID) -> LockedSale:

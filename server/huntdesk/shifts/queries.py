@@ -1,95 +1,123 @@
 """Builds shift responses."""
 
-from collections import defaultdict
-from dataclasses import dataclass
 from datetime import UTC, datetime
-from itertools import count
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, case, func, or_, select
+from sqlalchemy import ColumnElement, Select, and_, bindparam, case, func, join, or_, select, union
 from sqlalchemy.orm import Session
 
 from huntdesk.auth.dependencies import AuthenticatedStaff
+from huntdesk.database import build_between_condition
+from huntdesk.json_rows import fetch_json_rows, select_json_rows
+from huntdesk.locations.columns import build_location_columns
 from huntdesk.locations.scope import build_location_condition
-from huntdesk.models.locations import Location
 from huntdesk.models.sales import PaymentMethod, Refund, Sale
 from huntdesk.models.shifts import Shift
-from huntdesk.models.staff import StaffProfile
+from huntdesk.models.staff import StaffLocation, StaffRole
 from huntdesk.money import build_integer_sum
-from huntdesk.pagination import fetch_page
+from huntdesk.pagination import SortOrder, fetch_page
+from huntdesk.sales.queries import select_staff_name
 from huntdesk.schemas import Page
 from huntdesk.shifts.schemas import ShiftFields, ShiftListQuery, ShiftResponse
 
 MAX_TIME = datetime.max.replace(tzinfo=UTC)
 
-SELECT_SHIFT_FIELDS = (
-    select(
-        Shift.__table__,
-        StaffProfile.name.label("seller_name"),
-        Location.name.label("location_name"),
-        Location.timezone,
-    )
-    .join_from(Shift, StaffProfile)
-    .join_from(Shift, Location)
+SELECT_SHIFT_FIELDS = select_json_rows(
+    Shift.__table__,
+    select_staff_name(Shift).label("seller_name"),
+    *build_location_columns(Shift.location_id),
 )
+SELECT_SHIFT_LOCATION_IDS = union(
+    select(StaffLocation.location_id).where(StaffLocation.staff_id == bindparam("staff_id")),
+    select(Shift.location_id).where(Shift.staff_id == bindparam("staff_id")),
+)
+SHIFT_ORDER = SortOrder(Shift.local_day, Shift.opened_at, Shift.id, is_descending=True)
 
 
-@dataclass(frozen=True)
-class Subtotal:
+class Subtotal(NamedTuple):
     transaction_count: int = 0
-    amount_cents: int = 0
+    cash_cents: int = 0
+    card_cents: int = 0
 
 
-def sum_transactions(
-    session: Session, model: type[Sale | Refund], shifts: list[ShiftFields]
-) -> defaultdict[tuple[UUID, PaymentMethod], Subtotal]:
+def select_subtotals(model: type[Sale | Refund]) -> Select[UUID, int, int, int]:
     """Sum the rows of `model` that each shift's seller recorded during it, in its currency."""
-    # Constant bounds give one index range per shift; a join would scan each seller's history.
-    shift_conditions = [
-        and_(
-            model.staff_id == shift.staff_id,
-            model.created_at >= shift.opened_at,
-            model.created_at < (shift.closed_at or MAX_TIME),
-        )
-        for shift in shifts
-    ]
-    shift_index = case(*zip(shift_conditions, count())).label("shift_index")
-    keys = (shift_index, Sale.currency, Sale.method)
-    statement = (
-        select(*keys, func.count(), build_integer_sum(model.amount_cents))
-        .where(or_(*shift_conditions), Sale.paid_at.is_not(None))
-        .group_by(*keys)
+    # DISTINCT makes MySQL materialize these rows, with an index on the joined columns.
+    shifts = (
+        select(Shift.id, Shift.staff_id, Shift.currency, Shift.opened_at, Shift.closed_at)
+        .where(Shift.id.in_(bindparam("shift_ids")))
+        .distinct()
+        .subquery()
     )
-    if model is Refund:
-        statement = statement.join_from(Refund, Sale)
-    subtotals: defaultdict[tuple[UUID, PaymentMethod], Subtotal] = defaultdict(Subtotal)
-    for index, currency, method, transaction_count, amount_cents in session.execute(statement):
-        if currency == shifts[index].currency:
-            subtotals[shifts[index].id, method] = Subtotal(transaction_count, amount_cents)
-    return subtotals
+    is_in_shift = and_(
+        model.staff_id == shifts.c.staff_id,
+        model.created_at >= shifts.c.opened_at,
+        or_(shifts.c.closed_at.is_(None), model.created_at < shifts.c.closed_at),
+        Sale.currency == shifts.c.currency,
+    )
+    return (
+        select(
+            shifts.c.id,
+            func.count(),
+            build_integer_sum(case((Sale.method == PaymentMethod.CASH, model.amount_cents))),
+            build_integer_sum(case((Sale.method == PaymentMethod.CARD, model.amount_cents))),
+        )
+        .select_from(join(Refund, Sale) if model is Refund else Sale)
+        .join(shifts, is_in_shift)
+        .where(
+            model.staff_id.in_(bindparam("staff_ids")),
+            build_between_condition(
+                model.created_at, bindparam("start_time"), bindparam("end_time")
+            ),
+            Sale.paid_at.is_not(None),
+        )
+        .group_by(shifts.c.id)
+        # Reads one index range for each seller. Any other plan scans each seller's history.
+        .prefix_with("STRAIGHT_JOIN")
+        .with_hint(model, f"FORCE INDEX (ix_{model.__tablename__}_staff_id_created_at)")
+    )
+
+
+SELECT_SALE_SUBTOTALS = select_subtotals(Sale)
+SELECT_REFUND_SUBTOTALS = select_subtotals(Refund)
+
+
+def fetch_subtotals(
+    session: Session, statement: Select[UUID, int, int, int], shifts: list[ShiftFields]
+) -> list[Subtotal]:
+    """Return one subtotal for each of `shifts`."""
+    parameters = {
+        "shift_ids": [shift.id for shift in shifts],
+        "staff_ids": list({shift.staff_id for shift in shifts}),
+        "start_time": min(shift.opened_at for shift in shifts),
+        "end_time": max(shift.closed_at or MAX_TIME for shift in shifts),
+    }
+    subtotals = {shift_id: sums for shift_id, *sums in session.execute(statement, parameters).all()}
+    return [Subtotal(*subtotals.get(shift.id, ())) for shift in shifts]
 
 
 def add_totals(session: Session, shifts: list[ShiftFields]) -> list[ShiftResponse]:
     if not shifts:
         return []
-    sales = sum_transactions(session, Sale, shifts)
-    refunds = sum_transactions(session, Refund, shifts)
+    sale_subtotals = fetch_subtotals(session, SELECT_SALE_SUBTOTALS, shifts)
+    refund_subtotals = fetch_subtotals(session, SELECT_REFUND_SUBTOTALS, shifts)
     return [
         ShiftResponse(
-            **dict(shift),
-            sale_count=sum(sales[shift.id, method].transaction_count for method in PaymentMethod),
-            cash_gross_cents=sales[shift.id, PaymentMethod.CASH].amount_cents,
-            cash_refunded_cents=refunds[shift.id, PaymentMethod.CASH].amount_cents,
-            card_gross_cents=sales[shift.id, PaymentMethod.CARD].amount_cents,
-            card_refunded_cents=refunds[shift.id, PaymentMethod.CARD].amount_cents,
+            **vars(shift),
+            sale_count=sales.transaction_count,
+            cash_gross_cents=sales.cash_cents,
+            cash_refunded_cents=refunds.cash_cents,
+            card_gross_cents=sales.card_cents,
+            card_refunded_cents=refunds.card_cents,
         )
-        for shift in shifts
+        for shift, sales, refunds in zip(shifts, sale_subtotals, refund_subtotals, strict=True)
     ]
 
 
 def get_shift(session: Session, shift_id: UUID) -> ShiftResponse:
-    row = session.execute(SELECT_SHIFT_FIELDS.where(Shift.id == shift_id)).one()
-    [shift] = add_totals(session, [ShiftFields.model_validate(row)])
+    statement = SELECT_SHIFT_FIELDS.where(Shift.id == shift_id)
+    [shift] = add_totals(session, fetch_json_rows(session, statement, ShiftFields))
     return shift
 
 
@@ -116,12 +144,14 @@ def list_shifts(
     session: Session, staff: AuthenticatedStaff, query: ShiftListQuery
 ) -> Page[ShiftResponse]:
     statement = SELECT_SHIFT_FIELDS.where(
-        build_shift_condition(staff), Shift.local_day.between(query.start_date, query.end_date)
+        build_shift_condition(staff),
+        build_between_condition(Shift.local_day, query.start_date, query.end_date),
     )
     if query.location_id:
         statement = statement.where(Shift.location_id == query.location_id)
-    sort_keys = (Shift.local_day, Shift.opened_at, Shift.id)
-    page = fetch_page(
-        session, statement, ShiftFields, query, sort_keys=sort_keys, is_descending=True
-    )
+    elif staff.role == StaffRole.OPERATOR:
+        # No index serves the OR of build_shift_condition, so these locations bound the scan.
+        location_ids = session.scalars(SELECT_SHIFT_LOCATION_IDS, {"staff_id": staff.id}).all()
+        statement = statement.where(Shift.location_id.in_(location_ids))
+    page = fetch_page(session, statement, ShiftFields, query, SHIFT_ORDER)
     return Page(items=add_totals(session, page.items), next_cursor=page.next_cursor)

@@ -1,14 +1,19 @@
 from uuid import UUID
 
-from sqlalchemy import JSON, and_, case, exists, func, or_, select
+from sqlalchemy import and_, case, exists, or_, select
 from sqlalchemy.orm import Session
 
 from huntdesk.errors import NotFoundError
+from huntdesk.json_rows import (
+    build_json_array,
+    find_json_row,
+    select_json_rows,
+)
 from huntdesk.models.auth import HAS_CREDENTIALS, Account, LinkToken, LinkType
 from huntdesk.models.base import CURRENT_TIME
 from huntdesk.models.mail import MailStatus, OutboxMail
 from huntdesk.models.staff import StaffLocation, StaffProfile
-from huntdesk.pagination import fetch_page
+from huntdesk.pagination import SortOrder, fetch_page
 from huntdesk.public_url import get_caller_base_url
 from huntdesk.schemas import Page
 from huntdesk.staff.schemas import (
@@ -18,12 +23,8 @@ from huntdesk.staff.schemas import (
     StaffResponse,
 )
 
-LOCATION_IDS = func.coalesce(
-    select(func.json_arrayagg(StaffLocation.location_id))
-    .where(StaffLocation.staff_id == StaffProfile.id)
-    .scalar_subquery(),
-    func.json_array(),
-    type_=JSON,
+LOCATION_IDS = select(build_json_array(StaffLocation.location_id)).where(
+    StaffLocation.staff_id == StaffProfile.id
 )
 
 IS_INVITATION_MAIL = and_(
@@ -47,10 +48,12 @@ INVITATION_STATUS = case(
 SELECT_PROFILES = select(
     StaffProfile.__table__, Account.email, Account.auth_subject, LOCATION_IDS.label("location_ids")
 ).join_from(StaffProfile, Account)
-SELECT_STAFF = SELECT_PROFILES.add_columns(
+SELECT_STAFF = select_json_rows(
+    *SELECT_PROFILES.selected_columns,
     INVITATION_STATUS.label("invitation_status"),
     case((~HAS_CREDENTIALS, MAIL_FAILURE_REASON)).label("mail_failure_reason"),
-)
+).join_from(StaffProfile, Account)
+STAFF_ORDER = SortOrder(StaffProfile.name, StaffProfile.id)
 
 
 def get_own_profile(session: Session, staff_id: UUID) -> OwnProfileResponse:
@@ -59,10 +62,10 @@ def get_own_profile(session: Session, staff_id: UUID) -> OwnProfileResponse:
 
 
 def get_staff_member(session: Session, staff_id: UUID) -> StaffResponse:
-    row = session.execute(SELECT_STAFF.where(StaffProfile.id == staff_id)).first()
-    if row is None:
+    member = find_json_row(session, SELECT_STAFF.where(StaffProfile.id == staff_id), StaffResponse)
+    if member is None:
         raise NotFoundError("staff member")
-    return StaffResponse.model_validate(row)
+    return member
 
 
 def list_staff(session: Session, query: StaffListQuery) -> Page[StaffResponse]:
@@ -79,5 +82,4 @@ def list_staff(session: Session, query: StaffListQuery) -> Page[StaffResponse]:
         statement = statement.where(StaffProfile.role == query.role)
     if query.status:
         statement = statement.where(StaffProfile.status == query.status)
-    sort_keys = (StaffProfile.name, StaffProfile.id)
-    return fetch_page(session, statement, StaffResponse, query, sort_keys=sort_keys)
+    return fetch_page(session, statement, StaffResponse, query, STAFF_ORDER)

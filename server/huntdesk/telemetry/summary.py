@@ -1,10 +1,12 @@
 """Builds the usage and diagnostics summary."""
 
-from sqlalchemy import func, literal, select, union_all
+from datetime import date
+
+from sqlalchemy import Select, func, literal, select, union_all
 from sqlalchemy.orm import Session
 
 from huntdesk.analytics.date_ranges import DateRange, build_current_period
-from huntdesk.models.telemetry import ErrorCounter, ScreenViewCounter
+from huntdesk.models.telemetry import AppPlatform, ErrorCounter, ScreenViewCounter
 from huntdesk.money import build_integer_sum
 from huntdesk.telemetry.schemas import (
     AppVersionUsage,
@@ -21,16 +23,24 @@ def parse_app_version(app_version: str) -> list[int]:
     return [int(part) for part in app_version.split(".")]
 
 
+def select_daily_subtotals(
+    model: type[ScreenViewCounter | ErrorCounter], period: DateRange
+) -> Select[date, str, AppPlatform]:
+    """Group by a prefix of the primary key, which needs no temporary table."""
+    keys = (model.day, model.app_version, model.platform)
+    return select(*keys).where(period.build_condition(model.day)).group_by(*keys)
+
+
 def list_versions(session: Session, period: DateRange) -> list[AppVersionUsage]:
     """Return the most used combinations of version and platform, newest version first."""
-    views, errors = ScreenViewCounter, ErrorCounter
     events = union_all(
-        select(views.app_version, views.platform, views.day)
-        .add_columns(views.event_count.label("view_count"), literal(0).label("error_count"))
-        .where(period.build_condition(views.day)),
-        select(errors.app_version, errors.platform, errors.day)
-        .add_columns(literal(0), errors.event_count)
-        .where(period.build_condition(errors.day)),
+        select_daily_subtotals(ScreenViewCounter, period).add_columns(
+            func.sum(ScreenViewCounter.event_count).label("view_count"),
+            literal(0).label("error_count"),
+        ),
+        select_daily_subtotals(ErrorCounter, period).add_columns(
+            literal(0), func.sum(ErrorCounter.event_count)
+        ),
     ).subquery()
     screen_view_count = build_integer_sum(events.c.view_count).label("screen_view_count")
     rows = session.execute(

@@ -5,10 +5,13 @@ from uuid import UUID
 from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
+from huntdesk.json_rows import (
+    fetch_json_rows,
+)
 from huntdesk.models.participants import Participant
 from huntdesk.models.stops import Stop
 from huntdesk.pagination import build_single_page
-from huntdesk.participants.progress import PARTICIPANT_JSON, SELECT_COMPLETED_STOPS
+from huntdesk.participants.progress import COMPLETED_STOPS, SELECT_PARTICIPANTS
 from huntdesk.participants.schemas import ParticipantResponse
 from huntdesk.schemas import Page
 from huntdesk.tracker.schemas import StopProgressResponse
@@ -19,31 +22,34 @@ RANK_ORDER = (
     Participant.joined_at,
     Participant.id,
 )
-IS_IN_HUNT = Participant.hunt_id == bindparam("hunt_id")
-SELECT_RANKED_PARTICIPANTS = select(PARTICIPANT_JSON).where(IS_IN_HUNT).order_by(*RANK_ORDER)
+SELECT_RANKED_PARTICIPANTS = SELECT_PARTICIPANTS.order_by(*RANK_ORDER)
 RANKS = (
     select(Participant.id, func.row_number().over(order_by=RANK_ORDER).label("rank"))
-    .where(IS_IN_HUNT)
+    .where(Participant.hunt_id == bindparam("hunt_id"))
     .subquery()
 )
 SELECT_RANK = select(RANKS.c.rank).where(RANKS.c.id == bindparam("participant_id"))
 
-COMPLETED_STOPS = SELECT_COMPLETED_STOPS.subquery()
+COUNTS_BY_STOP = (
+    select(COMPLETED_STOPS.c.stop_id, func.count().label("participant_count"))
+    .group_by(COMPLETED_STOPS.c.stop_id)
+    .subquery()
+)
 SELECT_STOP_PROGRESS = (
     select(
         Stop.id.label("stop_id"),
-        func.count(COMPLETED_STOPS.c.participant_id).label("completed_participant_count"),
+        func.coalesce(COUNTS_BY_STOP.c.participant_count, 0).label("completed_participant_count"),
     )
-    .outerjoin(COMPLETED_STOPS, COMPLETED_STOPS.c.stop_id == Stop.id)
+    .outerjoin(COUNTS_BY_STOP, COUNTS_BY_STOP.c.stop_id == Stop.id)
     .where(Stop.hunt_id == bindparam("hunt_id"))
-    .group_by(Stop.order, Stop.id)
     .order_by(Stop.order)
 )
 
 
 def list_ranked_participants(session: Session, hunt_id: UUID) -> Page[ParticipantResponse]:
-    documents = session.scalars(SELECT_RANKED_PARTICIPANTS, {"hunt_id": hunt_id}).all()
-    participants = [ParticipantResponse.model_validate_json(document) for document in documents]
+    participants = fetch_json_rows(
+        session, SELECT_RANKED_PARTICIPANTS, ParticipantResponse, {"hunt_id": hunt_id}
+    )
     return Page(items=participants, next_cursor=None)
 
 

@@ -6,20 +6,23 @@ from sqlalchemy import ColumnElement, null, select
 from sqlalchemy.orm import Session
 
 from huntdesk.auth.dependencies import AuthenticatedStaff
-from huntdesk.json_rows import build_json_row
+from huntdesk.json_rows import (
+    build_json_row,
+    select_json_rows,
+)
 from huntdesk.media.urls import build_signed_urls, issue_media_token
 from huntdesk.models.challenges import Challenge
 from huntdesk.models.participants import Completion, Participant
 from huntdesk.models.stops import Stop
-from huntdesk.pagination import PageQuery, fetch_page
+from huntdesk.pagination import PageQuery, RecordKey, SortOrder, fetch_page
 from huntdesk.participants.access import IS_REFUNDED
 from huntdesk.participants.progress import IS_ACTIVE, count_stops, find_completed_stop_ids
 from huntdesk.participants.schemas import ParticipantResponse
-from huntdesk.schemas import Page, ResponseSchema
+from huntdesk.schemas import Page
 from huntdesk.tracker.ranking import get_rank
 from huntdesk.tracker.schemas import CompletionDetailResponse, ParticipantDetailResponse
 
-SORT_KEYS = (Completion.completed_at, Completion.id)
+COMPLETION_ORDER = SortOrder(Completion.completed_at, Completion.id, is_descending=True)
 COMPLETION_JSON = build_json_row(
     *Completion.__table__.columns,
     Participant.display_name.label("participant_name"),
@@ -34,12 +37,8 @@ SELECT_COMPLETION_DETAILS = (
     .join_from(Completion, Participant)
     .join(Challenge, Challenge.id == Completion.challenge_id)
     .join(Stop, Stop.id == Completion.stop_id)
-    .order_by(*(key.desc() for key in SORT_KEYS))
+    .order_by(*COMPLETION_ORDER.clauses)
 )
-
-
-class CompletionKey(ResponseSchema):
-    id: UUID
 
 
 def list_completion_details(
@@ -60,12 +59,10 @@ def list_completion_details(
 def list_photos(
     session: Session, staff: AuthenticatedStaff, hunt_id: UUID, query: PageQuery
 ) -> Page[CompletionDetailResponse]:
-    statement = select(Completion.id).where(
+    statement = select_json_rows(Completion.id).where(
         Completion.hunt_id == hunt_id, Completion.media_file_name.is_not(None), IS_ACTIVE
     )
-    page = fetch_page(
-        session, statement, CompletionKey, query, sort_keys=SORT_KEYS, is_descending=True
-    )
+    page = fetch_page(session, statement, RecordKey, query, COMPLETION_ORDER)
     is_on_page = Completion.id.in_([key.id for key in page.items])
     return Page(
         items=list_completion_details(session, staff, is_on_page), next_cursor=page.next_cursor

@@ -101,22 +101,22 @@ def upgrade() -> None:
     op.create_table(
         "error_counters",
         sa.Column("day", sa.Date(), nullable=False),
-        sa.Column("error_type", sa.String(length=64), nullable=False),
-        sa.Column("stack_digest", sa.String(length=64), nullable=False),
-        sa.Column("stack", sa.Text(), nullable=False),
         sa.Column("app_version", sa.String(length=16), nullable=False),
         sa.Column(
             "platform",
             sa.Enum("ios", "android", "other", name="appplatform", native_enum=False, length=32),
             nullable=False,
         ),
+        sa.Column("error_type", sa.String(length=64), nullable=False),
+        sa.Column("stack_digest", sa.String(length=64), nullable=False),
+        sa.Column("stack", sa.Text(), nullable=False),
         sa.Column("event_count", sa.BigInteger(), nullable=False),
         sa.PrimaryKeyConstraint(
             "day",
-            "error_type",
-            "stack_digest",
             "app_version",
             "platform",
+            "error_type",
+            "stack_digest",
             name=op.f("pk_error_counters"),
         ),
         mysql_charset="utf8mb4",
@@ -183,16 +183,16 @@ def upgrade() -> None:
     op.create_table(
         "screen_view_counters",
         sa.Column("day", sa.Date(), nullable=False),
-        sa.Column("screen_name", sa.String(length=40), nullable=False),
         sa.Column("app_version", sa.String(length=16), nullable=False),
         sa.Column(
             "platform",
             sa.Enum("ios", "android", "other", name="appplatform", native_enum=False, length=32),
             nullable=False,
         ),
+        sa.Column("screen_name", sa.String(length=40), nullable=False),
         sa.Column("event_count", sa.BigInteger(), nullable=False),
         sa.PrimaryKeyConstraint(
-            "day", "screen_name", "app_version", "platform", name=op.f("pk_screen_view_counters")
+            "day", "app_version", "platform", "screen_name", name=op.f("pk_screen_view_counters")
         ),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
@@ -366,6 +366,25 @@ def upgrade() -> None:
     op.create_index(op.f("ix_hunts_ends_at"), "hunts", ["ends_at"], unique=False)
     op.create_index(op.f("ix_hunts_location_id"), "hunts", ["location_id"], unique=False)
     op.create_index(op.f("ix_hunts_source_hunt_id"), "hunts", ["source_hunt_id"], unique=False)
+    op.create_index(
+        op.f("ix_hunts_starts_at_id_stored_status_ends_at_name"),
+        "hunts",
+        ["starts_at", "id", "stored_status", "ends_at", "name"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_hunts_stored_status_ends_at_starts_at_name"),
+        "hunts",
+        ["stored_status", "ends_at", "starts_at", "name"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_hunts_suspension_reason"),
+        "hunts",
+        ["suspension_reason"],
+        unique=False,
+        mysql_length=1,
+    )
     op.create_table(
         "shifts",
         sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
@@ -662,6 +681,9 @@ def upgrade() -> None:
         "challenges",
         ["status", "created_at"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_challenges_status_stop_id"), "challenges", ["status", "stop_id"], unique=False
     )
     op.create_index(op.f("ix_challenges_stop_id"), "challenges", ["stop_id"], unique=False)
     op.create_table(

@@ -15,6 +15,15 @@ from tests.support.factories import (
 from tests.support.responses import get_error, get_item_values
 
 
+def fetch_all_hunt_ids(staff, limit):
+    hunt_ids, cursor = [], ""
+    while cursor is not None:
+        response = staff.get("/hunts", params={"limit": limit, "cursor": cursor})
+        hunt_ids += get_item_values(response, "id")
+        cursor = response.json()["nextCursor"]
+    return hunt_ids
+
+
 def test_operator_sees_hunts_at_own_locations(operator, location):
     create_hunt(location, name="Own")
     create_hunt(create_location(), name="Other")
@@ -68,14 +77,8 @@ def test_search_matches_literal_text(director, location, search, expected_names)
 def test_pages_contain_each_hunt_once(director, location):
     for status in ("live", "draft", "draft", "ended", "ended"):
         create_hunt(location, status)
-    hunt_ids, cursor = [], ""
 
-    while cursor is not None:
-        response = director.get("/hunts", params={"limit": 2, "cursor": cursor})
-        hunt_ids += get_item_values(response, "id")
-        cursor = response.json()["nextCursor"]
-
-    assert hunt_ids == get_item_values(director.get("/hunts"), "id")
+    assert fetch_all_hunt_ids(director, limit=2) == get_item_values(director.get("/hunts"), "id")
 
 
 @pytest.mark.parametrize("cursor", ["not base64", "WzFd", "é"])
@@ -103,3 +106,16 @@ def test_remaining_capacity_subtracts_valid_codes_and_unexpired_reservations(dir
         create_sale(hunt, quantity, stored_status="pending", reserved_until=reserved_until)
 
     assert get_item_values(director.get("/hunts"), "remainingCapacity") == [15]
+
+
+@pytest.mark.parametrize("limit", [1, 2, 3])
+def test_pages_follow_list_order_across_statuses(director, location, limit):
+    schedule = [("draft", 1), ("draft", 2), ("ended", -1), ("published", -9), ("archived", -2)]
+    expected_ids = []
+    for status, hours in schedule:
+        starts_at = get_current_time() + timedelta(hours=hours)
+        ends_at = starts_at + timedelta(hours=4)
+        hunt = create_hunt(location, status, starts_at=starts_at, ends_at=ends_at)
+        expected_ids.append(str(hunt.id))
+
+    assert fetch_all_hunt_ids(director, limit) == expected_ids

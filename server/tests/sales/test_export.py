@@ -1,14 +1,14 @@
 import codecs
 import csv
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime
 from io import StringIO
 
 import pytest
-from sqlalchemy import true
 
+from huntdesk.auth.dependencies import AuthenticatedStaff
 from huntdesk.database import get_engine
 from huntdesk.reports import csv_export
-from huntdesk.reports.filters import ReportFilter
+from huntdesk.reports.filters import ReportFilter, ReportScope
 from tests.support.clients import StaffClient
 from tests.support.factories import create_hunt, create_location, create_sale, create_staff
 from tests.support.sales import (
@@ -151,10 +151,13 @@ def test_batches_contain_each_simultaneous_sale_once(operator, hunt, clock, smal
     assert [row["Sale ID"] for row in fetch_export_rows(operator)] == expected_ids
 
 
-def test_export_holds_no_connection_between_chunks(hunt, small_batches):
+def test_export_holds_no_connection_between_chunks(director, hunt, small_batches):
     for _ in range(5):
         create_sale(hunt)
-    chunks = csv_export.generate_csv_chunks(ReportFilter(true(), true()))
+    staff = AuthenticatedStaff(director.id, director.profile.role, director.sign_in.id)
+    scope = ReportScope(staff, has_location_filter=False)
+    all_dates = {"start_date": date.min, "end_date": date.max}
+    chunks = csv_export.generate_csv_chunks(ReportFilter(scope, all_dates))
 
     connection_counts = [get_engine().pool.checkedout() for chunk in chunks if chunk]
 
