@@ -3,7 +3,7 @@
 import json
 from contextlib import ExitStack, contextmanager
 
-from websockets import ConnectionClosed
+from websockets import CloseCode, ConnectionClosed
 from websockets.sync.client import connect
 
 from dev.processes import wait_until
@@ -25,14 +25,16 @@ def receive_close_code(websocket):
         while receive_message(websocket)["type"] != "heartbeat":
             pass
     except ConnectionClosed as closure:
-        return closure.rcvd.code
+        return closure.rcvd.code if closure.rcvd else CloseCode.ABNORMAL_CLOSURE
     return None
 
 
 @contextmanager
 def open_socket(api_url, staff, hunt):
     url = f"{api_url.replace('http', 'ws', 1)}/hunts/{hunt.id}/live"
-    with connect(url, compression=None, proxy=None, close_timeout=1) as websocket:
+    with connect(
+        url, compression=None, proxy=None, ping_interval=None, close_timeout=1
+    ) as websocket:
         websocket.send(json.dumps({"type": "authenticate", "accessToken": staff.access_token}))
         yield websocket
 
