@@ -2,6 +2,7 @@
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Iterable, Sequence
+from datetime import datetime
 from typing import Any, TypeVar
 from uuid import UUID
 
@@ -20,6 +21,7 @@ from sqlalchemy import (
 from sqlalchemy.orm import Session
 
 from huntdesk.errors import InvalidInputError
+from huntdesk.fields import Timestamp
 from huntdesk.json_rows import build_json_value
 from huntdesk.schemas import Page, RequestSchema, ResponseSchema
 
@@ -65,7 +67,8 @@ class SortOrder:
         alternatives = []
         equalities: list[ColumnElement[bool]] = []
         for key, key_value in zip(self.keys, key_values, strict=True):
-            value = TypeAdapter(key.type.python_type).validate_python(key_value)
+            value_type = Timestamp if key.type.python_type is datetime else key.type.python_type
+            value = TypeAdapter(value_type).validate_python(key_value)
             alternatives.append(
                 and_(*equalities, key < value if self.is_descending else key > value)
             )

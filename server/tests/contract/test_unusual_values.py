@@ -1,5 +1,10 @@
 """Values that a JSON Schema generator does not produce, in each field of each route."""
 
+from uuid import uuid4
+
+import pytest
+
+from huntdesk.pagination import encode_cursor
 from tests.support.openapi import DOCUMENTED_ROUTES, get_field_schemas
 from tests.support.routes import parametrize_routes
 
@@ -36,6 +41,13 @@ def test_unusual_value_causes_no_server_error(client, route):
         assert not response.is_server_error, ascii(fields)
         if route.method != "GET" and response.is_success:
             scenario = route.create_scenario(client)
+
+
+@pytest.mark.parametrize("timestamp", VALUES_BY_FORMAT_OR_TYPE["date-time"])
+def test_cursor_with_timestamp_out_of_range_is_a_field_error(operator, timestamp):
+    cursor = encode_cursor(0, f'["2027-03-13", "{timestamp}", "{uuid4()}"]')
+
+    assert list(operator.get("/sales", params={"cursor": cursor}).json()["fields"]) == ["cursor"]
 
 
 def test_lone_surrogate_gets_a_message_that_names_the_cause(client):
