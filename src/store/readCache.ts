@@ -1,11 +1,25 @@
+import type { UnknownAction } from "@reduxjs/toolkit";
 import { QueryStatus } from "@reduxjs/toolkit/query/react";
-import type { baseApi } from "../services/data/baseApi";
+import { baseApi } from "../services/data/baseApi";
 
-type Queries = ReturnType<typeof baseApi.reducer>["queries"];
+export type ApiState = ReturnType<typeof baseApi.reducer>;
+type Queries = ApiState["queries"];
 type Query = Queries[string];
 
 // Android cannot read a storage entry above about 2 MB, and a character takes up to 3 bytes.
 export const MAX_CACHE_LENGTH = 600_000;
+
+/**
+ * RTK Query removes an entry that no screen shows once it expires or a mutation invalidates it.
+ * Those entries are what the app shows offline, and every screen revalidates on mount anyway.
+ */
+export function reduceWithoutEviction(
+  state: ApiState | undefined,
+  action: UnknownAction,
+): ApiState {
+  const isEviction = baseApi.internalActions.removeQueryResult.match(action);
+  return state && isEviction ? state : baseApi.reducer(state, action);
+}
 
 function getPriority(query: Query): number {
   // The Register sells from listOnSaleHunts, so nothing may displace it.

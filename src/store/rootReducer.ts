@@ -1,15 +1,16 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { combineReducers } from "@reduxjs/toolkit";
 import { createTransform, persistReducer } from "redux-persist";
-import { baseApi } from "../services/data/baseApi";
 import { authSlice } from "./authSlice";
 import { connectionSlice } from "./connectionSlice";
 import { preferencesSlice } from "./preferencesSlice";
-import { selectPersistedQueries } from "./readCache";
+import {
+  reduceWithoutEviction,
+  selectPersistedQueries,
+  type ApiState,
+} from "./readCache";
 import { registerSlice } from "./registerSlice";
 import { saleQueueSlice } from "./saleQueueSlice";
-
-type ApiState = ReturnType<typeof baseApi.reducer>;
 
 // With a timeout, redux-persist would overwrite state that a slow device has not read yet.
 const persistOptions = { storage: AsyncStorage, version: 1, timeout: 0 };
@@ -27,7 +28,7 @@ export function createRootReducer() {
         transforms: [createTransform(selectPersistedQueries, null)],
         throttle: READ_CACHE_THROTTLE_MS,
       },
-      baseApi.reducer,
+      reduceWithoutEviction,
     ),
     auth: persistReducer(
       { ...persistOptions, key: "auth", whitelist: ["profile"] },

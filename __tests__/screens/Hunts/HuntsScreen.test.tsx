@@ -71,3 +71,33 @@ test("the list reloads by itself once the server is reachable again", async () =
 
   expect(await screen.findByText("Loop Landmarks")).toBeVisible();
 });
+
+test("a list that a mutation invalidated while it was hidden still shows offline", async () => {
+  const draft = buildHunt({
+    id: "hunt-2",
+    name: "Cached draft",
+    status: "draft",
+  });
+  const { server } = await renderApp({
+    routes: {
+      "GET /hunts": ({ params }) =>
+        buildPage([params.status?.[0] === "draft" ? draft : buildHunt()]),
+      "GET /hunts/hunt-1": buildHunt(),
+      "GET /hunts/hunt-1/stops": buildPage(),
+      "POST /hunts/hunt-1/pause": buildHunt({ status: "paused" }),
+    },
+  });
+  await pressControl("Draft", "radio");
+  await screen.findByText("Cached draft");
+  await pressControl("All", "radio");
+  for (const name of [/Loop Landmarks/, "Pause", "Back"]) {
+    await pressControl(name);
+  }
+  await advanceTime(120_000);
+  server.routes["GET /hunts"] = NO_RESPONSE;
+
+  await pressControl("Draft", "radio");
+
+  await screen.findByText("Offline — showing saved data");
+  expect(screen.getByText("Cached draft")).toBeVisible();
+});

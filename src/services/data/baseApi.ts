@@ -1,5 +1,4 @@
 import { createApi, type BaseQueryFn } from "@reduxjs/toolkit/query/react";
-import { secondsInWeek } from "date-fns/constants";
 import { convertToApiError, type ApiError } from "./apiError";
 import type { HttpClient, HttpRequest } from "./httpClient";
 
@@ -19,8 +18,6 @@ const sendQuery: BaseQueryFn<HttpRequest, unknown, ApiError> = async (
 export const baseApi = createApi({
   baseQuery: sendQuery,
   endpoints: () => ({}),
-  // Unused entries are what the app shows offline.
-  keepUnusedDataFor: secondsInWeek,
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,
