@@ -64,6 +64,7 @@ export function buildConflict(overrides = {}) {
 export function buildRefund(overrides = {}) {
   return {
     id: "refund-1",
+    staffId: "staff-1",
     staffName: "Test Operator",
     ticketCount: 1,
     amountCents: 1500,

@@ -72,13 +72,13 @@ test.each([
 });
 
 describe("the outcome of a refund of two tickets", () => {
-  const COLLEAGUE = { staffName: "Another Operator" };
+  const COLLEAGUE = { staffId: "staff-2" };
 
   function getMessage(refunds, previousRefunds = []) {
     return getRefundOutcome({
       previousSale: buildSaleDetail({ refunds: previousRefunds }),
       sale: buildSaleDetail({ refunds: [...previousRefunds, ...refunds] }),
-      staffName: "Test Operator",
+      staffId: "staff-1",
       requestedTicketCount: 2,
     }).message;
   }

@@ -116,6 +116,7 @@ class SaleResponse(CurrencyFields):
 
 class RefundResponse(ResponseSchema):
     id: UUID
+    staff_id: UUID
     staff_name: str
     ticket_count: int
     amount_cents: int

@@ -21,22 +21,22 @@ export function countRefundedTickets(
 
 /**
  * Says how much money to return. The server skips a ticket that is already refunded, so the amount
- * comes from the refunds that `staffName` added to `previousSale`, not from the request.
+ * comes from the refunds that `staffId` added to `previousSale`, not from the request.
  */
 export function getRefundOutcome({
   previousSale,
   sale,
-  staffName,
+  staffId,
   requestedTicketCount,
 }: {
   previousSale: SaleDetailResponse;
   sale: SaleDetailResponse;
-  staffName: string;
+  staffId: string;
   requestedTicketCount: number;
 }): RefundOutcome {
   const ticketCount = sale.refunds
     .slice(previousSale.refunds.length)
-    .filter((refund) => refund.staffName === staffName)
+    .filter((refund) => refund.staffId === staffId)
     .reduce((sum, refund) => sum + refund.ticketCount, 0);
   if (ticketCount === 0) {
     return {

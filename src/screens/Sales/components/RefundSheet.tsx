@@ -44,7 +44,7 @@ function RefundAmount({ sale }: Pick<Props, "sale">) {
 
 export default function RefundSheet({ sale, onRefund, onClose }: Props) {
   const dispatch = useAppDispatch();
-  const staffName = useProfile().name;
+  const staffId = useProfile().id;
   const [refundSale] = useRefundSaleMutation();
   const codes = getRefundableCodes(sale);
   const hasCodes = codes.length > 0;
@@ -67,7 +67,7 @@ export default function RefundSheet({ sale, onRefund, onClose }: Props) {
       getRefundOutcome({
         previousSale: sale,
         sale: refundedSale,
-        staffName,
+        staffId,
         requestedTicketCount: countRefundedTickets(sale, codeIds),
       }),
     );
