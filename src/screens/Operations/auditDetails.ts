@@ -7,7 +7,7 @@ import { formatDeviceDateTime } from "../../utils/deviceTime";
 import { formatMoney, type Currency } from "../../utils/money";
 import { formatCount, formatNumber } from "../../utils/numbers";
 import { STAFF_ROLES } from "../../services/data/staffRoles";
-import { CONFLICT_LABELS } from "./conflictLabels";
+import { CONFLICT_EXPLANATIONS } from "../../services/data/saleConflicts";
 
 type Formatter = (value: unknown, currency: Currency | undefined) => string;
 
@@ -51,7 +51,7 @@ const FORMATTERS: Record<string, Formatter> = {
   quantity: (count) => formatCount(Number(count), "ticket"),
   ticketCount: (count) => formatCount(Number(count), "ticket"),
   method: (method) => (method === "cash" ? "Cash" : "Card"),
-  conflictReason: (reason) => CONFLICT_LABELS[reason as ConflictReason],
+  conflictReason: (reason) => CONFLICT_EXPLANATIONS[reason as ConflictReason],
   openingCashCents: createMoneyFormatter("Opening cash"),
   expectedCashCents: createMoneyFormatter("Expected"),
   countedCashCents: createMoneyFormatter("Counted"),

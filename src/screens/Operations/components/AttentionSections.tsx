@@ -8,7 +8,7 @@ import type {
 } from "../../../services/data/generatedApi";
 import { formatDeviceDateTime } from "../../../utils/deviceTime";
 import { formatMoney } from "../../../utils/money";
-import { CONFLICT_LABELS } from "../conflictLabels";
+import { CONFLICT_EXPLANATIONS } from "../../../services/data/saleConflicts";
 import RecordSection from "./RecordSection";
 
 type Props = { operations: OperationsResponse };
@@ -45,7 +45,7 @@ export default function AttentionSections({ operations }: Props) {
           >
             {sale.conflictReason && (
               <AppText variant="detail" color="danger">
-                {CONFLICT_LABELS[sale.conflictReason]}
+                {CONFLICT_EXPLANATIONS[sale.conflictReason]}
               </AppText>
             )}
           </ListRow>

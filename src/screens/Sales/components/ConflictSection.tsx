@@ -6,11 +6,8 @@ import type {
   OwnProfileResponse,
   SaleResponse,
 } from "../../../services/data/generatedApi";
-import {
-  canAcceptSale,
-  canRefundSale,
-  CONFLICT_EXPLANATIONS,
-} from "../saleRules";
+import { CONFLICT_EXPLANATIONS } from "../../../services/data/saleConflicts";
+import { canAcceptSale, canRefundSale } from "../saleRules";
 
 type Props = { sale: SaleResponse; reason: ConflictReason };
 

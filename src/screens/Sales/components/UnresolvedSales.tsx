@@ -11,7 +11,7 @@ import { useIsOnline } from "../../../store/hooks";
 import { layout } from "../../../theme/layout";
 import { formatDateTime } from "../../../utils/dates";
 import { formatMoney } from "../../../utils/money";
-import { CONFLICT_EXPLANATIONS } from "../saleRules";
+import { CONFLICT_EXPLANATIONS } from "../../../services/data/saleConflicts";
 import NextPageButton from "./NextPageButton";
 
 type Props = { conflicts: ListResult<SaleResponse> };
