@@ -7,15 +7,24 @@ import { radii, sizes, spacing } from "../../theme/metrics";
 import AppText from "./AppText";
 import Backdrop from "./Backdrop";
 import IconButton from "./IconButton";
+import ToastHost from "./ToastHost";
 
 type Props = PropsWithChildren<{
   title: string;
   onClose: () => void;
   footer?: ReactNode;
+  /** A modal covers the app's toasts. Set this if a toast can appear while the sheet stays open. */
+  hostsToasts?: boolean;
 }>;
 
 /** A bottom sheet. It is open while it is mounted. */
-export default function Sheet({ title, onClose, footer, children }: Props) {
+export default function Sheet({
+  title,
+  onClose,
+  footer,
+  hostsToasts,
+  children,
+}: Props) {
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom;
   return (
@@ -44,6 +53,7 @@ export default function Sheet({ title, onClose, footer, children }: Props) {
         </ScrollView>
         {footer && <View style={styles.content}>{footer}</View>}
       </View>
+      {hostsToasts && <ToastHost />}
     </Backdrop>
   );
 }

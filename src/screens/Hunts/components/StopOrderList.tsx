@@ -20,8 +20,8 @@ import StopOrderRow from "./StopOrderRow";
 
 type Props = { hunt: HuntResponse; header: ReactNode; footer: ReactNode };
 
-// Leaves shorter movements to text fields and to the back gesture.
-const DRAG_ACTIVATION_DISTANCE = 10;
+// Above the scroll threshold of iOS, which is 10 points, so that the list still scrolls.
+const DRAG_ACTIVATION_DISTANCE = 20;
 
 /** The Hunt Editor's scroll container. Inside another one, a drag could not scroll the screen. */
 export default function StopOrderList({ hunt, header, footer }: Props) {

@@ -34,6 +34,7 @@ export default function CodesSection({ sale }: Props) {
       })}
       {selectedCode && (
         <Sheet
+          hostsToasts
           title={sale.huntName}
           onClose={() => setSelectedCodeId(undefined)}
         >
