@@ -1,19 +1,8 @@
 import { useEffect } from "react";
-import type {
-  ListStaffApiArg,
-  StaffResponse,
-} from "../../services/data/generatedApi";
-import { createPagedQuery } from "../../services/data/pagedQuery";
+import { useStaffPages } from "../../hooks/useStaffPages";
+import { MAX_PAGE_SIZE } from "../../services/data/pagedQuery";
 import type { Option } from "../../utils/options";
 import { STAFF_ROLES } from "../../services/data/staffRoles";
-
-const MAX_PAGE_SIZE = 200;
-
-const useStaffPages = createPagedQuery<StaffResponse, ListStaffApiArg>({
-  name: "listActorPages",
-  tags: ["staff"],
-  buildRequest: (params) => ({ url: "/staff", params }),
-});
 
 /** Loads every page of the staff list, because the picker searches on the device. */
 export function useActorOptions(): Option<string>[] {

@@ -9,24 +9,13 @@ import SearchBox from "../../components/ui/SearchBox";
 import SegmentedControl from "../../components/ui/SegmentedControl";
 import { useAutoRefetch } from "../../hooks/useAutoRefetch";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
-import type {
-  ListStaffApiArg,
-  StaffResponse,
-  StaffRole,
-  StaffStatus,
-} from "../../services/data/generatedApi";
-import { createPagedQuery } from "../../services/data/pagedQuery";
+import { useStaffPages } from "../../hooks/useStaffPages";
+import type { StaffRole, StaffStatus } from "../../services/data/generatedApi";
 import type { StackScreenProps } from "../../types/routes";
 import { buildOptions } from "../../utils/options";
 import { STAFF_ROLES } from "../../services/data/staffRoles";
 import StaffCard from "./components/StaffCard";
 import { STAFF_STATUSES } from "./staffRules";
-
-const useStaffPages = createPagedQuery<StaffResponse, ListStaffApiArg>({
-  name: "listStaffPages",
-  tags: ["staff"],
-  buildRequest: (params) => ({ url: "/staff", params }),
-});
 
 const ROLE_OPTIONS = [
   { value: undefined, label: "All" },

@@ -1865,6 +1865,7 @@ export type CreateSaleRequest = {
 };
 export type RefundResponse = {
   id: string;
+  staffId: string;
   staffName: string;
   ticketCount: number;
   amountCents: number;

@@ -5,8 +5,7 @@ import {
   type ListHuntsApiResponse,
 } from "./generatedApi";
 import { isHuntOnSale, OPEN_HUNT_STATUSES } from "./huntStatus";
-
-const MAX_PAGE_SIZE = 200;
+import { MAX_PAGE_SIZE } from "./pagedQuery";
 
 /** Keeps only what the Register shows, so that a Director's whole list fits in the read cache. */
 function pickRegisterFields(hunt: HuntResponse) {

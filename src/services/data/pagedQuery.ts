@@ -2,6 +2,8 @@ import { useMemo } from "react";
 import { generatedApi, type addTagTypes } from "./generatedApi";
 import type { HttpRequest } from "./httpClient";
 
+export const MAX_PAGE_SIZE = 200;
+
 type Page<Item> = { items: Item[]; nextCursor: string | null };
 
 /** The part of a query hook's result that the loading and error states need. */
