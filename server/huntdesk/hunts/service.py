@@ -71,7 +71,7 @@ def update_hunt(
     if "location_id" in changes:
         hunt.currency = lock_visible_location(session, staff, changes["location_id"]).currency
     apply_changes(hunt, changes)
-    record_hunt_change(session, staff, hunt, "hunt.updated", changes)
+    record_hunt_change(session, staff, hunt, "hunt.updated", changes | {"currency": hunt.currency})
     if request.concierge_ids is not None:
         replace_assignments(session, staff, hunt, request.concierge_ids)
 
