@@ -22,7 +22,20 @@ const serverOptions = {
 } as const;
 
 export default defineConfig({
-  testDir: "e2e",
+  projects: [
+    {
+      name: "tests",
+      testDir: "e2e",
+      testIgnore: ["**/e2e/{benchmarks,screenshots}/*"],
+    },
+    {
+      name: "benchmarks",
+      testDir: "e2e/benchmarks",
+      workers: 1,
+      timeout: 300_000,
+    },
+    { name: "screenshots", testDir: "e2e/screenshots", workers: 1 },
+  ],
   fullyParallel: true,
   workers: 2,
   forbidOnly: Boolean(process.env.CI),

@@ -4,6 +4,7 @@ import {
   getField,
   getText,
   openHunt,
+  pickDateTime,
   pressButton,
   signIn,
 } from "./support/actions.ts";
@@ -16,12 +17,6 @@ let hunt;
 async function openEditor(page) {
   await openHunt(page, hunt);
   await pressButton(page, "Edit");
-}
-
-async function pickDateTime(page, label: string, wallTime: string) {
-  await pressButton(page, new RegExp(`^${label}:`));
-  await page.getByLabel("Date and time").fill(wallTime);
-  await pressButton(page, new RegExp(`^${label}:`));
 }
 
 async function saveAndFetchHunt(page, operator) {

@@ -65,3 +65,13 @@ export async function scrollListTo(row: Locator): Promise<Locator> {
   }).toPass({ intervals: [0] });
   return row;
 }
+
+export async function pickDateTime(
+  page: Page,
+  label: string,
+  wallTime: string,
+) {
+  await pressButton(page, new RegExp(`^${label}:`));
+  await page.getByLabel("Date and time").fill(wallTime);
+  await pressButton(page, new RegExp(`^${label}:`));
+}
