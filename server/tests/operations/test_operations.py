@@ -1,4 +1,5 @@
 import pytest
+from celery.signals import worker_ready
 from redis import Redis
 
 from dev.processes import find_free_port
@@ -100,6 +101,12 @@ def test_failed_mail_excludes_sent_mail(director):
 
 def test_every_service_is_available_after_a_heartbeat(director):
     tasks.record_worker_heartbeat()
+
+    assert fetch_unavailable_services(director) == []
+
+
+def test_worker_is_available_as_soon_as_it_is_ready(director):
+    worker_ready.send(sender=None)
 
     assert fetch_unavailable_services(director) == []
 
