@@ -16,10 +16,11 @@ export const NO_RESPONSE = Symbol("NO_RESPONSE");
 /**
  * Answers the requests of every HTTP client that is created afterwards. `routes` maps
  * "GET /hunts" to a response body, or to a function from the request to one. Tests may change
- * `routes` at any time. An unlisted route is 404.
+ * `routes` and the response `headers` at any time. An unlisted route is 404.
  */
 export function startFakeServer(routes = {}) {
   const requests = [];
+  const headers = {};
   axios.defaults.adapter = async (config) => {
     const route = `${config.method.toUpperCase()} ${config.url}`;
     const request = {
@@ -37,7 +38,7 @@ export function startFakeServer(routes = {}) {
     if (data === NO_RESPONSE) {
       throw new AxiosError("Network Error", AxiosError.ERR_NETWORK, config);
     }
-    const response = { data, status: 200, statusText: "", headers: {}, config };
+    const response = { data, status: 200, statusText: "", headers, config };
     if (data instanceof ErrorReply) {
       throw new AxiosError(data.code, undefined, config, null, {
         ...response,
@@ -48,6 +49,7 @@ export function startFakeServer(routes = {}) {
   };
   return {
     routes,
+    headers,
     getRequests: (route: string) =>
       requests.filter((request) => request.route === route),
   };

@@ -1,4 +1,4 @@
-import { createSlice } from "@reduxjs/toolkit";
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { baseApi } from "../services/data/baseApi";
 
 export const { onOnline, onOffline, onFocus, onFocusLost } =
@@ -7,8 +7,12 @@ export const { onOnline, onOffline, onFocus, onFocusLost } =
 /** Follows RTK Query's own actions, which also refetch the active queries. */
 export const connectionSlice = createSlice({
   name: "connection",
-  initialState: { isOnline: true, isForeground: true },
-  reducers: {},
+  initialState: { isOnline: true, isForeground: true, clockOffsetMs: 0 },
+  reducers: {
+    clockOffsetMeasured(state, action: PayloadAction<number>) {
+      state.clockOffsetMs = action.payload;
+    },
+  },
   extraReducers: (builder) => {
     builder
       .addCase(onOnline, (state) => ({ ...state, isOnline: true }))
@@ -17,3 +21,5 @@ export const connectionSlice = createSlice({
       .addCase(onFocusLost, (state) => ({ ...state, isForeground: false }));
   },
 });
+
+export const { clockOffsetMeasured } = connectionSlice.actions;

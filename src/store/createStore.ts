@@ -5,10 +5,11 @@ import { createHttpClient } from "../services/data/httpClient";
 import type { AppDependencies } from "../types/dependencies";
 import { clearSignIn } from "./authActions";
 import { setOnline } from "./connectionActions";
+import { clockOffsetMeasured } from "./connectionSlice";
 import { createRootReducer } from "./rootReducer";
 import type { AppDispatch, AppState, Services } from "./types";
 
-export type AppStore = Store<AppState> & { dispatch: AppDispatch };
+type AppStore = Store<AppState> & { dispatch: AppDispatch };
 
 export function createStore({
   apiUrl,
@@ -25,6 +26,8 @@ export function createStore({
       onReachabilityChange: (isReachable) =>
         store.dispatch(setOnline(isReachable)),
       onAccessLost: (error) => store.dispatch(clearSignIn(error.message)),
+      onClockOffset: (offsetMs) =>
+        store.dispatch(clockOffsetMeasured(offsetMs)),
     }),
     cardReader,
   };

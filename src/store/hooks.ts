@@ -8,3 +8,9 @@ export const useAppSelector = useSelector.withTypes<AppState>();
 export function useIsOnline(): boolean {
   return useAppSelector((state) => state.connection.isOnline);
 }
+
+/** Returns `Date.now` corrected by the last response, because the device's clock can be wrong. */
+export function useServerClock(): () => number {
+  const offsetMs = useAppSelector((state) => state.connection.clockOffsetMs);
+  return () => Date.now() + offsetMs;
+}

@@ -42,7 +42,10 @@ export function createRootReducer() {
       { ...persistOptions, key: "register" },
       registerSlice.reducer,
     ),
-    connection: connectionSlice.reducer,
+    connection: persistReducer(
+      { ...persistOptions, key: "connection", whitelist: ["clockOffsetMs"] },
+      connectionSlice.reducer,
+    ),
     // Has its own storage, because redux-persist does not report a failed write.
     saleQueue: saleQueueSlice.reducer,
   });

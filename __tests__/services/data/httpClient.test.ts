@@ -148,3 +148,16 @@ test.each([
 
   expect(onReachabilityChange).toHaveBeenLastCalledWith(expectedReachability);
 });
+
+test("a captive portal's page with status 200 counts as an unreachable server", async () => {
+  const { sendRequest, server, onReachabilityChange } = createClient({
+    "GET /hunts": "<html>Log in to Wi-Fi</html>",
+  });
+  server.headers["content-type"] = "text/html; charset=utf-8";
+
+  await expect(sendRequest(REQUEST)).rejects.toMatchObject({
+    code: "server_unreachable",
+  });
+
+  expect(onReachabilityChange.mock.calls).toEqual([[false]]);
+});

@@ -1,6 +1,7 @@
 import axios, { isAxiosError, type AxiosRequestConfig } from "axios";
 import type { Tokens, TokenStorage } from "../../types/dependencies";
 import { createTokenManager, type TokenManager } from "../auth/tokenManager";
+import { measureClockOffset } from "../network/clockOffset";
 import {
   convertToApiError,
   isServerUnreachable,
@@ -31,9 +32,10 @@ type Options = {
   tokenStorage: TokenStorage;
   onReachabilityChange: (isReachable: boolean) => void;
   onAccessLost: (error: ApiError) => void;
+  onClockOffset?: (offsetMs: number) => void;
 };
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 /** With responseType "blob", axios leaves the JSON body of an error response as a Blob. */
 async function decodeBlobErrorBody(error: unknown): Promise<void> {
@@ -50,6 +52,7 @@ export function createHttpClient({
   tokenStorage,
   onReachabilityChange,
   onAccessLost,
+  onClockOffset,
 }: Options): HttpClient {
   const axiosInstance = axios.create({
     baseURL: apiUrl,
@@ -68,6 +71,7 @@ export function createHttpClient({
       const headers = tokens && {
         Authorization: `Bearer ${tokens.accessToken}`,
       };
+      const sentAt = Date.now();
       const response = await axiosInstance.request<Body>({
         url,
         method,
@@ -80,6 +84,10 @@ export function createHttpClient({
       // A captive portal answers any request with 200 and its own page.
       if (String(response.headers["content-type"]).startsWith("text/html")) {
         throw UNREACHABLE_ERROR;
+      }
+      const offsetMs = measureClockOffset(response.headers.date, sentAt);
+      if (offsetMs !== null) {
+        onClockOffset?.(offsetMs);
       }
       onReachabilityChange(true);
       return response.data;
