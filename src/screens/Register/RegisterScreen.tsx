@@ -30,10 +30,14 @@ export default function RegisterScreen() {
   const navigation = useNavigation();
   const store = useStore<AppState>();
   const { triggerHaptic } = useDependencies();
-  const { query, selectedHunt: hunt, selectHunt } = useRegisterHunts();
+  const {
+    query,
+    selectedHuntId,
+    selectedHunt: hunt,
+    selectHunt,
+  } = useRegisterHunts();
   const { checkOut, canRetryCard } = useCheckout();
-  const [formKey, setFormKey] = useState(0);
-  const resetForm = () => setFormKey((key) => key + 1);
+  const [saleCount, setSaleCount] = useState(0);
   // A forced sign-out unmounts this screen, and the seller must still learn the sale's outcome.
   const isSignedIn = () => store.getState().auth.profile !== null;
 
@@ -57,7 +61,7 @@ export default function RegisterScreen() {
     try {
       const clientRef = await checkOut(requireValue(hunt, "hunt"), values);
       triggerHaptic("success");
-      resetForm();
+      setSaleCount((count) => count + 1);
       if (isSignedIn()) {
         navigation.navigate("Receipt", { clientRef });
       } else {
@@ -74,14 +78,10 @@ export default function RegisterScreen() {
     }
   }
 
-  function changeHunt(huntId: string): void {
-    selectHunt(huntId);
-    resetForm();
-  }
-
   return (
     <ApiForm<SaleValues>
-      key={formKey}
+      // Each sale and each change of hunt starts an empty order.
+      key={`${selectedHuntId}:${saleCount}`}
       initialValues={INITIAL_VALUES}
       validate={validateSale}
       onSubmit={submitSale}
@@ -118,7 +118,7 @@ export default function RegisterScreen() {
               <ScrollContent onRefresh={query.refetch}>
                 <ReadOnlyContext value={Boolean(submitting)}>
                   <SaleNotices />
-                  <HuntPicker hunts={hunts} hunt={hunt} onSelect={changeHunt} />
+                  <HuntPicker hunts={hunts} hunt={hunt} onSelect={selectHunt} />
                   {hunt && <QuantityCard hunt={hunt} />}
                   {hunt && <PaymentCard hunt={hunt} />}
                 </ReadOnlyContext>

@@ -8,7 +8,11 @@ import {
   checkOutWithCash,
 } from "../../store/checkoutActions";
 import { CARD_ERRORS } from "../../store/checkoutErrors";
-import { useAppDispatch, useAppSelector } from "../../store/hooks";
+import {
+  useAppDispatch,
+  useAppSelector,
+  useServerClock,
+} from "../../store/hooks";
 import { selectQueuedEntries } from "../../store/saleQueueSlice";
 import { requireValue } from "../../utils/assertions";
 import { parseMoney } from "../../utils/money";
@@ -32,6 +36,7 @@ function isSameOrder(first: BaseEntry, second: BaseEntry): boolean {
 export function useCheckout(): Checkout {
   const dispatch = useAppDispatch();
   const seller = useProfile();
+  const getServerTime = useServerClock();
   const lastSequence = useAppSelector(
     (state) => selectQueuedEntries(state).at(-1)?.sequence ?? 0,
   );
@@ -44,7 +49,7 @@ export function useCheckout(): Checkout {
       clientRef: createUuid(),
       receiptToken: createUuid().replace(/-/g, ""),
       sequence: Math.max(Date.now(), lastSequence + 1),
-      soldAt: new Date().toISOString(),
+      soldAt: new Date(getServerTime()).toISOString(),
       sellerId: seller.id,
       sellerName: seller.name,
       huntId: hunt.id,

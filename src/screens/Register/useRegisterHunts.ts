@@ -7,13 +7,20 @@ import {
   type OnSaleHunt,
 } from "../../services/data/onSaleHunts";
 import type { QueryResult } from "../../services/data/pagedQuery";
-import { useAppDispatch, useAppSelector, useIsOnline } from "../../store/hooks";
+import {
+  useAppDispatch,
+  useAppSelector,
+  useIsOnline,
+  useServerClock,
+} from "../../store/hooks";
 import { huntSelected } from "../../store/registerSlice";
 import { selectQueuedEntries } from "../../store/saleQueueSlice";
 import type { TabParams } from "../../types/routes";
 
-export type RegisterHunts = {
+type RegisterHunts = {
   query: QueryResult<OnSaleHunt[]>;
+  /** Unlike `selectedHunt`, it stays defined when the hunt goes off sale. */
+  selectedHuntId: string | undefined;
   selectedHunt: OnSaleHunt | undefined;
   selectHunt: (huntId: string) => void;
 };
@@ -45,6 +52,7 @@ export function useRegisterHunts(): RegisterHunts {
   const dispatch = useAppDispatch();
   const staffId = useProfile().id;
   const isOnline = useIsOnline();
+  const getServerTime = useServerClock();
   const { params } = useRoute<RouteProp<TabParams, "Register">>();
   const selectedHuntId = useAppSelector(
     (state) => state.register.huntIdsByStaffId[staffId],
@@ -53,9 +61,9 @@ export function useRegisterHunts(): RegisterHunts {
   const query = useListOnSaleHuntsQuery();
   useAutoRefetch(query.refetch);
 
-  // Online, the server's clock decides when a hunt ends.
+  // Online, the response decides which hunts have ended.
   const hunts = query.currentData
-    ?.filter((hunt) => isOnline || Date.parse(hunt.endsAt) > Date.now())
+    ?.filter((hunt) => isOnline || Date.parse(hunt.endsAt) > getServerTime())
     .map(adjustCapacity);
 
   // A hunt that goes off sale is never replaced by another: the seller might not notice.
@@ -80,6 +88,7 @@ export function useRegisterHunts(): RegisterHunts {
       currentData: hunts,
       error: hunts ? undefined : query.error,
     },
+    selectedHuntId,
     selectedHunt: hunts?.find((hunt) => hunt.id === selectedHuntId),
     selectHunt: (huntId) => dispatch(huntSelected({ staffId, huntId })),
   };

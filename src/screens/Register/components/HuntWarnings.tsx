@@ -2,19 +2,21 @@ import Notice from "../../../components/ui/Notice";
 import { useAutoRefetch } from "../../../hooks/useAutoRefetch";
 import { useGetFinishTimeQuery } from "../../../services/data/generatedApi";
 import type { OnSaleHunt } from "../../../services/data/onSaleHunts";
+import { useServerClock } from "../../../store/hooks";
 import { getFinishTimeWarning } from "../registerRules";
 
 type Props = { hunt: OnSaleHunt };
 
 /** What the buyer should know before paying. No warning blocks the sale. */
 export default function HuntWarnings({ hunt }: Props) {
+  const getServerTime = useServerClock();
   const { currentData, refetch } = useGetFinishTimeQuery({ huntId: hunt.id });
   // Each refetch renders again, even a failed one, which also updates the remaining minutes.
   useAutoRefetch(refetch);
   const finishTimeWarning = getFinishTimeWarning(
     hunt,
     currentData?.medianMinutes ?? 0,
-    Date.now(),
+    getServerTime(),
   );
   return (
     <>
