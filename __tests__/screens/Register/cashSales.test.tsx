@@ -1,8 +1,9 @@
 import Clipboard from "@react-native-clipboard/clipboard";
 import { act, screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
-import { buildHunt } from "../../support/factories";
-import { failQueueStorage } from "../../support/fakeSalesApi";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { buildHunt, buildPage } from "../../support/factories";
+import { failQueueStorage, waitForever } from "../../support/fakeSalesApi";
 import { ErrorReply } from "../../support/fakeServer";
 import { openRegister, sellForExactCash } from "../../support/openRegister";
 import { advanceTime, fillField, pressControl } from "../../support/renderApp";
@@ -94,6 +95,37 @@ test("a changed price shows the new total", async () => {
   expect(screen.getByText("The price has changed")).toBeVisible();
 });
 
+test("Take after a price rise says that the tendered amount is too low", async () => {
+  const hunt = buildHunt();
+  await openRegister({
+    hunts: [hunt],
+    routes: { "POST /sales": new ErrorReply(409, "price_mismatch") },
+  });
+  hunt.priceCents = 1800;
+  await sellForExactCash();
+
+  await pressControl("Take $18.00 cash");
+
+  expect(
+    screen.getByText("Amount tendered: That is $3.00 less than the total"),
+  ).toBeVisible();
+});
+
+test("a capacity refusal ends when a colleague raises the capacity", async () => {
+  const hunt = buildHunt();
+  const refusal = new ErrorReply(409, "capacity_exceeded", "No places left");
+  await openRegister({ hunts: [hunt], routes: { "POST /sales": refusal } });
+  hunt.remainingCapacity = 0;
+  await sellForExactCash();
+  await screen.findByText("Sold out");
+
+  hunt.remainingCapacity = 5;
+  await advanceTime(31_000);
+
+  expect(screen.queryByText("No places left")).toBeNull();
+  expect(screen.getByLabelText("Amount tendered")).toHaveDisplayValue("15.00");
+});
+
 test("a hunt that goes off sale shows the refusal and is not replaced", async () => {
   const hunts = buildTwoHunts();
   const refusal = new ErrorReply(
@@ -142,6 +174,64 @@ test("the selected hunt is remembered after a restart", async () => {
   await pressControl("Register", "tab");
 
   expect(await screen.findByLabelText("Hunt: River Walk")).toBeVisible();
+});
+
+test("the cached hunt shows after a restart before any response arrives", async () => {
+  const { server, restartApp } = await openRegister();
+  for (const route of Object.keys(server.routes)) {
+    server.routes[route] = waitForever;
+  }
+
+  await restartApp();
+  await pressControl("Register", "tab");
+
+  expect(screen.getByText("20 places left")).toBeVisible();
+  expect(
+    screen.getByRole("button", { name: "Take $15.00 cash" }),
+  ).toBeEnabled();
+});
+
+test("choosing the selected hunt again keeps the order", async () => {
+  await openRegister();
+  await fillField("Amount tendered", "40");
+
+  await pressControl("Hunt: Loop Landmarks");
+  await pressControl(/Loop Landmarks/, "radio");
+
+  expect(screen.getByLabelText("Amount tendered")).toHaveDisplayValue("40");
+});
+
+test("selling another hunt from Hunt Detail starts an empty order", async () => {
+  const hunts = buildTwoHunts();
+  await openRegister({
+    hunts,
+    routes: {
+      "GET /hunts/hunt-2": hunts[1],
+      "GET /hunts/hunt-2/stops": buildPage(),
+    },
+  });
+  await pressControl("Choose a hunt");
+  await pressControl(/Loop Landmarks/, "radio");
+  await fillField("Amount tendered", "40");
+
+  await pressControl("Hunts", "tab");
+  await pressControl(/River Walk/);
+  await pressControl("Sell");
+
+  await screen.findByLabelText("Hunt: River Walk");
+  expect(screen.getByLabelText("Amount tendered")).toHaveDisplayValue("");
+});
+
+test("with the keyboard open, the footer does not repeat the field's error", async () => {
+  await openRegister();
+  await pressControl(/^Take /);
+
+  await useKeyboardState.withImplementation(
+    (selector) => selector({ isVisible: true }),
+    () => fillField("Amount tendered", "10"),
+  );
+
+  expect(screen.getAllByText(/less than the total/)).toHaveLength(1);
 });
 
 test("the paused and finish-time warnings do not block the sale", async () => {
