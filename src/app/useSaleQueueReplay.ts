@@ -1,4 +1,9 @@
 import { useEffect } from "react";
+import {
+  getEntryStatus,
+  isEntryPaid,
+  type QueueEntry,
+} from "../services/saleQueue/queueEntry";
 import { useAppDispatch, useAppSelector } from "../store/hooks";
 import { replaySaleQueue } from "../store/replayActions";
 import { loadSaleQueue } from "../store/saleQueueActions";
@@ -6,9 +11,24 @@ import {
   backoffElapsed,
   selectReplayableEntries,
 } from "../store/saleQueueSlice";
+import { formatCount } from "../utils/numbers";
+import { showToast } from "../utils/toast";
 
 const FIRST_BACKOFF_MS = 1000;
 const MAX_BACKOFF_MS = 30_000;
+
+/** A seller whose app closed before the receipt would otherwise enter the sale again. */
+function reportRecoveredSales(entries: QueueEntry[]): void {
+  const saleCount = entries.filter(
+    (entry) => getEntryStatus(entry) === "unsent" && isEntryPaid(entry),
+  ).length;
+  if (saleCount > 0) {
+    showToast(
+      "success",
+      `Recovered ${formatCount(saleCount, "sale")}. See Sales history.`,
+    );
+  }
+}
 
 /** Loads the sale queue, and replays it whenever a user is signed in and the app is online. */
 export function useSaleQueueReplay(): void {
@@ -22,7 +42,7 @@ export function useSaleQueueReplay(): void {
   const entries = useAppSelector(selectReplayableEntries);
 
   useEffect(() => {
-    dispatch(loadSaleQueue());
+    dispatch(loadSaleQueue()).then(reportRecoveredSales);
     if (hasUnreadableEntries && isForeground) {
       const timer = setInterval(
         () => dispatch(loadSaleQueue()),

@@ -29,12 +29,14 @@ import {
 } from "./saleQueueSlice";
 import type { AppThunk } from "./types";
 
-export function loadSaleQueue(): AppThunk<Promise<void>> {
+/** Resolves to the stored entries that were not loaded before. */
+export function loadSaleQueue(): AppThunk<Promise<QueueEntry[]>> {
   return async (dispatch, getState) => {
     const storedQueue = await readStoredQueue(
       (clientRef) => clientRef in getState().saleQueue.entries,
     );
     dispatch(queueLoaded(storedQueue));
+    return storedQueue.entries;
   };
 }
 

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, userEvent } from "@testing-library/react-native";
 import { writeStoredEntry } from "../../../src/services/saleQueue/queueStorage";
 import { buildHunt, buildPage } from "../../support/factories";
 import {
@@ -180,4 +180,18 @@ test("a Concierge can neither open nor remove a colleague's sale", async () => {
   expect(
     screen.queryByRole("button", { name: /Sold by Ana|Cash returned/ }),
   ).toBeNull();
+});
+
+test("the next launch says that a sale in progress was kept", async () => {
+  const { restartApp } = await openRegister({
+    routes: { "POST /sales": waitForever },
+  });
+  await pressControl("Exact");
+  await userEvent.press(screen.getByRole("button", { name: /^Take / }));
+
+  await restartApp();
+
+  expect(
+    await screen.findByText("Recovered 1 sale. See Sales history."),
+  ).toBeOnTheScreen();
 });
