@@ -2,6 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { buildHunt, buildPage } from "../../support/factories";
 import { createFakeSalesApi } from "../../support/fakeSalesApi";
 import { ErrorReply } from "../../support/fakeServer";
+import { disconnectServer } from "../../support/openRegister";
 import { advanceTime, fillField, pressControl } from "../../support/renderApp";
 import { buildShift } from "../../support/salesFactories";
 import { openFromMore, storeQueuedSale } from "./support";
@@ -106,4 +107,36 @@ test("the last closed shift keeps its summary", async () => {
   });
 
   expect(await screen.findByLabelText("Difference: $1.00 short")).toBeVisible();
+});
+
+test("a count above the limit names the limit in the shift's currency", async () => {
+  await openShiftScreen();
+  await pressControl("Count and close");
+  await fillField("Counted cash", "20000000.01");
+
+  await pressControl("Close shift");
+
+  expect(screen.getByText("Enter at most $20,000,000.00")).toBeVisible();
+});
+
+test("offline, an open shift says that its figures can be out of date", async () => {
+  const { server } = await openShiftScreen();
+  await findCloseButton();
+
+  disconnectServer(server);
+  await advanceTime(31_000);
+
+  expect(screen.getByText(/recent sales may be missing/)).toBeVisible();
+});
+
+test("a Director without locations is told to add one", async () => {
+  await openShiftScreen(
+    { "GET /shifts/current": NO_SHIFT, "GET /locations": buildPage() },
+    "director",
+  );
+  await pressControl("Start a shift");
+
+  await pressControl(/^Location:/);
+
+  expect(screen.getByText(/Add one under More/)).toBeVisible();
 });

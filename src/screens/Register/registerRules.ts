@@ -1,8 +1,6 @@
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
-import {
-  validateMoney,
-  type FieldError,
-} from "../../components/form/validators";
+import type { FieldError } from "../../components/form/validators";
+import { MAX_CASH_CENTS, validateCash } from "../../components/sales/cashRules";
 import type { PaymentMethod } from "../../services/data/generatedApi";
 import type { OnSaleHunt } from "../../services/data/onSaleHunts";
 import { formatMoney, parseMoney, type Currency } from "../../utils/money";
@@ -14,9 +12,8 @@ export type SaleValues = {
   tenderedCents: string;
 };
 
-// The server's limits. Offline, the cash is taken before the server can check them.
+// The server's limit. Offline, the cash is taken before the server can check it.
 export const MAX_QUANTITY = 10;
-const MAX_TENDERED_CENTS = 2_000_000_000;
 
 // Banknotes of most currencies are these multiples of a power of ten.
 const DENOMINATION_FACTORS = [0.5, 1, 2, 5, 10];
@@ -27,7 +24,7 @@ export function getRoundAmounts(totalCents: number): number[] {
   const powerOfTen = 10 ** (String(totalCents).length - 1);
   const amounts = DENOMINATION_FACTORS.map((factor) => factor * powerOfTen)
     .map((denomination) => Math.ceil(totalCents / denomination) * denomination)
-    .filter((amount) => amount > totalCents && amount <= MAX_TENDERED_CENTS);
+    .filter((amount) => amount > totalCents && amount <= MAX_CASH_CENTS);
   return [...new Set(amounts)]
     .sort((first, second) => first - second)
     .slice(0, MAX_ROUND_AMOUNT_COUNT);
@@ -42,15 +39,9 @@ export function validateTendered(
     return "Tap Exact or enter the amount";
   }
   const tenderedCents = parseMoney(text, currency);
-  if (tenderedCents === null) {
-    return validateMoney(text, currency);
-  }
-  if (tenderedCents < totalCents) {
-    return `That is ${formatMoney(totalCents - tenderedCents, currency)} less than the total`;
-  }
-  return tenderedCents > MAX_TENDERED_CENTS
-    ? `Enter at most ${formatMoney(MAX_TENDERED_CENTS, currency)}`
-    : undefined;
+  return tenderedCents !== null && tenderedCents < totalCents
+    ? `That is ${formatMoney(totalCents - tenderedCents, currency)} less than the total`
+    : validateCash(text, currency);
 }
 
 export function getCapacityError(

@@ -22,7 +22,11 @@ export default function ShiftScreen() {
     <Screen
       title="Register shift"
       subtitle="Cash drawer"
-      offlineMessage="Offline — reconnect to open or close a shift"
+      offlineMessage={
+        openShift
+          ? "Offline — recent sales may be missing"
+          : "Offline — reconnect to start a shift"
+      }
       footer={
         query.currentData &&
         (openShift ? (

@@ -2,7 +2,7 @@ import { useState } from "react";
 import FormSheet from "../../../components/form/FormSheet";
 import MoneyField from "../../../components/form/MoneyField";
 import { useFormField } from "../../../components/form/useFormField";
-import { validateMoney } from "../../../components/form/validators";
+import { validateCash } from "../../../components/sales/cashRules";
 import Button from "../../../components/ui/Button";
 import IconText from "../../../components/ui/IconText";
 import {
@@ -87,7 +87,7 @@ export default function CloseShiftButton({ shift }: Props) {
           successMessage="Shift closed"
           initialValues={{ countedCashCents: "" }}
           validate={(values) => ({
-            countedCashCents: validateMoney(values.countedCashCents, shift),
+            countedCashCents: validateCash(values.countedCashCents, shift),
           })}
           onSubmit={submitCount}
           onClose={() => setIsCounting(false)}

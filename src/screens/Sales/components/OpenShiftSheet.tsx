@@ -3,7 +3,8 @@ import FormSheet from "../../../components/form/FormSheet";
 import MoneyField from "../../../components/form/MoneyField";
 import SelectField from "../../../components/form/SelectField";
 import { useFormField } from "../../../components/form/useFormField";
-import { validateMoney } from "../../../components/form/validators";
+import { validateCash } from "../../../components/sales/cashRules";
+import { useProfile } from "../../../context/ProfileContext";
 import { useOpenShiftMutation } from "../../../services/data/generatedApi";
 import { requireValue } from "../../../utils/assertions";
 import { parseMoney } from "../../../utils/money";
@@ -26,6 +27,7 @@ function OpeningCashField({ locations }: Pick<Props, "locations">) {
 }
 
 export default function OpenShiftSheet({ locations, onClose }: Props) {
+  const { role } = useProfile();
   const [openShift] = useOpenShiftMutation();
   const onlyLocation = locations.length === 1 ? locations[0] : undefined;
 
@@ -36,7 +38,7 @@ export default function OpenShiftSheet({ locations, onClose }: Props) {
   function validateValues(values: Values): FormErrors<Values> {
     const location = findLocation(values);
     return location
-      ? { openingCashCents: validateMoney(values.openingCashCents, location) }
+      ? { openingCashCents: validateCash(values.openingCashCents, location) }
       : { locationId: "Choose where you are selling" };
   }
 
@@ -68,7 +70,11 @@ export default function OpenShiftSheet({ locations, onClose }: Props) {
         name="locationId"
         label="Location"
         placeholder="Choose a location"
-        emptyMessage="You have no location or hunt yet. Ask an Operator or a Director to assign you one."
+        emptyMessage={
+          role === "director"
+            ? "There is no location yet. Add one under More, in Locations."
+            : "You have no location or hunt yet. Ask an Operator or a Director to assign you one."
+        }
         options={locations.map(({ id, name, currency }) => ({
           value: id,
           label: name,
