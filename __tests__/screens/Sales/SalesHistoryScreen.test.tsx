@@ -1,7 +1,9 @@
 import { screen } from "@testing-library/react-native";
+import { writeStoredEntry } from "../../../src/services/saleQueue/queueStorage";
 import { buildPage } from "../../support/factories";
+import { buildCardEntry, waitForever } from "../../support/fakeSalesApi";
 import { ErrorReply, NO_RESPONSE } from "../../support/fakeServer";
-import { advanceTime, fillField } from "../../support/renderApp";
+import { advanceTime, fillField, pressControl } from "../../support/renderApp";
 import {
   buildConflict,
   buildCurrencyTotal,
@@ -115,4 +117,29 @@ test("a queued sale shows although the history cannot load", async () => {
   await openHistory({ "GET /sales": NO_RESPONSE, "POST /sales": NO_RESPONSE });
 
   expect(await screen.findByText("pending sync")).toBeVisible();
+});
+
+test("a typed slip reference survives the arrival of the history", async () => {
+  await writeStoredEntry(
+    buildCardEntry({ sellerId: "staff-2", saleId: "sale-2" }),
+  );
+  const { server } = await openHistory({ "GET /sales": NO_RESPONSE });
+  await pressControl("Record the outcome");
+  await fillField("Slip reference", "004211");
+
+  Object.assign(server.routes, ONE_SALE);
+  await advanceTime(31_000);
+
+  expect(screen.getByLabelText("Slip reference")).toHaveDisplayValue("004211");
+});
+
+test("a queued sale stays visible when a refetch of the history is refused", async () => {
+  await storeQueuedSale();
+  const { server } = await openHistory({ "POST /sales": waitForever });
+  await screen.findByText("No sales yet");
+
+  server.routes["GET /sales"] = new ErrorReply(429, "rate_limited");
+  await advanceTime(31_000);
+
+  expect(screen.getByText("pending sync")).toBeVisible();
 });

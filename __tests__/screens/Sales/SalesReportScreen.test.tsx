@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { buildPage } from "../../support/factories";
 import { ErrorReply } from "../../support/fakeServer";
 import { pressControl } from "../../support/renderApp";
 import { buildSalesReport } from "../../support/salesFactories";
@@ -64,4 +65,21 @@ test("a refused export shows the reason and shares nothing", async () => {
 
   expect(await screen.findByText("Choose at most 366 days")).toBeOnTheScreen();
   expect(dependencies.shareCsv).not.toHaveBeenCalled();
+});
+
+test("the period follows the server's clock when the device's is wrong", async () => {
+  const { server } = await openReport();
+  server.headers.date = "Tue, 12 Jan 2027 18:00:00 GMT";
+
+  await pressControl("Today", "radio");
+
+  expect(await screen.findByText("Tue 12 Jan")).toBeVisible();
+});
+
+test("a company without locations gets no notice about their dates", async () => {
+  await openReport({ "GET /locations": buildPage() });
+
+  await screen.findByRole("heading", { name: "Shifts" });
+
+  expect(screen.queryByText(/on different dates/)).toBeNull();
 });

@@ -9,7 +9,7 @@ import {
 } from "../../support/salesFactories";
 
 describe("on 15 January in Chicago, which is 16 January in Tokyo", () => {
-  beforeEach(() => jest.setSystemTime(new Date("2027-01-16T01:30:00Z")));
+  const currentTime = Date.parse("2027-01-16T01:30:00Z");
 
   test.each([
     [1, ["America/Chicago"], "2027-01-15", "2027-01-15"],
@@ -20,7 +20,7 @@ describe("on 15 January in Chicago, which is 16 January in Tokyo", () => {
   ])(
     "the last %i days in %j are %s to %s",
     (dayCount, timezones, startDate, endDate) => {
-      expect(getRecentRange(dayCount, timezones)).toEqual({
+      expect(getRecentRange(dayCount, timezones, currentTime)).toEqual({
         startDate,
         endDate,
       });
@@ -28,7 +28,7 @@ describe("on 15 January in Chicago, which is 16 January in Tokyo", () => {
   );
 
   test("a zone that the device does not know gets every possible date", () => {
-    expect(getRecentRange(1, ["Unknown/Zone"])).toEqual({
+    expect(getRecentRange(1, ["Unknown/Zone"], currentTime)).toEqual({
       startDate: "2027-01-15",
       endDate: "2027-01-16",
     });

@@ -3,9 +3,9 @@ import { View } from "react-native";
 import ListFilters from "../../components/list/ListFilters";
 import QueryList from "../../components/list/QueryList";
 import EmptyView from "../../components/ui/EmptyView";
+import InlineSkeleton from "../../components/ui/InlineSkeleton";
 import QueryContent from "../../components/ui/QueryContent";
 import Screen from "../../components/ui/Screen";
-import ScrollContent from "../../components/ui/ScrollContent";
 import SearchBox from "../../components/ui/SearchBox";
 import { useAutoRefetch } from "../../hooks/useAutoRefetch";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
@@ -16,7 +16,6 @@ import type {
 import { createPagedQuery } from "../../services/data/pagedQuery";
 import { layout } from "../../theme/layout";
 import DayHeader from "./components/DayHeader";
-import InlineSkeleton from "./components/InlineSkeleton";
 import SaleCard from "./components/SaleCard";
 import UnresolvedSales from "./components/UnresolvedSales";
 
@@ -63,8 +62,7 @@ export default function SalesHistoryScreen() {
 
   useAutoRefetch(refetchAll);
   const query = { ...sales, refetch: refetchAll };
-  const items = sales.currentData?.items;
-  const header = search ? undefined : <UnresolvedSales conflicts={conflicts} />;
+  const items = sales.currentData?.items ?? [];
 
   return (
     <Screen title="Sales history" subtitle="Codes and refunds">
@@ -75,31 +73,28 @@ export default function SalesHistoryScreen() {
           onChange={setSearchText}
         />
       </ListFilters>
-      {items === undefined ? (
-        // Queued sales are on the phone, so they show even while the list is unavailable.
-        <ScrollContent>
-          {header}
-          <QueryContent query={query} skeleton={<InlineSkeleton />} />
-        </ScrollContent>
-      ) : (
-        <QueryList
-          query={query}
-          header={header}
-          emptyView={search ? EMPTY_VIEWS.filtered : EMPTY_VIEWS.unfiltered}
-          renderItem={(sale, index) => (
-            <View style={layout.stack}>
-              {sale.localDay !== items?.[index - 1]?.localDay && (
-                <DayHeader
-                  key={refetchCount}
-                  day={sale.localDay}
-                  hasTotals={!search}
-                />
-              )}
-              <SaleCard sale={sale} />
-            </View>
-          )}
-        />
-      )}
+      {/* The header holds this phone's sales, so the list stays mounted while `query` has no data. */}
+      <QueryList
+        query={{ ...query, currentData: { items }, error: undefined }}
+        header={search ? undefined : <UnresolvedSales conflicts={conflicts} />}
+        emptyView={
+          <QueryContent query={query} skeleton={<InlineSkeleton />}>
+            {() => (search ? EMPTY_VIEWS.filtered : EMPTY_VIEWS.unfiltered)}
+          </QueryContent>
+        }
+        renderItem={(sale, index) => (
+          <View style={layout.stack}>
+            {sale.localDay !== items[index - 1]?.localDay && (
+              <DayHeader
+                key={refetchCount}
+                day={sale.localDay}
+                hasTotals={!search}
+              />
+            )}
+            <SaleCard sale={sale} />
+          </View>
+        )}
+      />
     </Screen>
   );
 }

@@ -27,6 +27,7 @@ const OUTERMOST_TIMEZONES = ["Pacific/Pago_Pago", "Pacific/Kiritimati"];
 export function getRecentRange(
   dayCount: number,
   timezones: string[],
+  currentTime: number,
 ): DateRange {
   const distinctTimezones = [...new Set(timezones)];
   const areTimezonesKnown =
@@ -34,7 +35,7 @@ export function getRecentRange(
   const [earliestDay = "", ...laterDays] = (
     areTimezonesKnown ? distinctTimezones : OUTERMOST_TIMEZONES
   )
-    .map((timezone) => getLocalDay(Date.now(), timezone))
+    .map((timezone) => getLocalDay(currentTime, timezone))
     .sort();
   return {
     startDate: format(

@@ -1,13 +1,11 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 import AppText from "../../../components/ui/AppText";
+import InlineSkeleton from "../../../components/ui/InlineSkeleton";
 import QueryContent from "../../../components/ui/QueryContent";
 import SegmentedControl from "../../../components/ui/SegmentedControl";
-import Skeleton from "../../../components/ui/Skeleton";
 import type { PeriodDays } from "../../../services/data/generatedApi";
 import type { QueryResult } from "../../../services/data/pagedQuery";
 import { layout } from "../../../theme/layout";
-import { spacing } from "../../../theme/metrics";
 import { formatDeviceDateTime } from "../../../utils/deviceTime";
 import type { Option } from "../../../utils/options";
 
@@ -38,11 +36,7 @@ export default function PeriodContent<
       />
       <QueryContent
         query={query}
-        skeleton={
-          <View style={styles.skeleton}>
-            <Skeleton lineCounts={[9, 4, 4]} />
-          </View>
-        }
+        skeleton={<InlineSkeleton lineCounts={[9, 4, 4]} />}
       >
         {(data) => (
           <>
@@ -58,8 +52,3 @@ export default function PeriodContent<
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // Both the skeleton and the parent have the screen's padding.
-  skeleton: { margin: -spacing.lg },
-});

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import AppText from "../../../components/ui/AppText";
 import FilterChips from "../../../components/ui/FilterChips";
+import InlineSkeleton from "../../../components/ui/InlineSkeleton";
 import Notice from "../../../components/ui/Notice";
 import QueryContent from "../../../components/ui/QueryContent";
 import Screen from "../../../components/ui/Screen";
@@ -14,6 +15,7 @@ import {
   type ShiftResponse,
 } from "../../../services/data/generatedApi";
 import { createPagedQuery } from "../../../services/data/pagedQuery";
+import { useServerClock } from "../../../store/hooks";
 import type { Option } from "../../../utils/options";
 import {
   formatDateRange,
@@ -22,7 +24,6 @@ import {
 } from "../reportRules";
 import DateRangeSheet from "./DateRangeSheet";
 import ExportButton from "./ExportButton";
-import InlineSkeleton from "./InlineSkeleton";
 import LocationFilter from "./LocationFilter";
 import ReportTotals from "./ReportTotals";
 import ShiftsSection from "./ShiftsSection";
@@ -48,6 +49,7 @@ const PERIOD_OPTIONS: Option<number | "custom">[] = [
 ];
 
 export default function FilteredReport({ locations }: Props) {
+  const getServerTime = useServerClock();
   const [dayCount, setDayCount] = useState(7);
   const [customRange, setCustomRange] = useState<DateRange>();
   const [isEditingRange, setIsEditingRange] = useState(false);
@@ -56,8 +58,11 @@ export default function FilteredReport({ locations }: Props) {
   const timezones = locations
     .filter(({ id }) => locationId === undefined || id === locationId)
     .map(({ timezone }) => timezone);
-  const today = getRecentRange(1, timezones);
-  const range = customRange ?? getRecentRange(dayCount, timezones);
+  const today = getRecentRange(1, timezones, getServerTime());
+  const areDatesDifferent =
+    timezones.length > 1 && today.startDate !== today.endDate;
+  const range =
+    customRange ?? getRecentRange(dayCount, timezones, getServerTime());
   const filter = { ...range, locationId };
   const report = useGetSalesReportQuery(filter);
   const shifts = useShiftPages(filter);
@@ -100,7 +105,7 @@ export default function FilteredReport({ locations }: Props) {
         <AppText role="heading" variant="heading">
           {formatDateRange(range)}
         </AppText>
-        {!customRange && today.startDate !== today.endDate && (
+        {!customRange && areDatesDifferent && (
           <Notice
             tone="info"
             icon="globe-outline"
