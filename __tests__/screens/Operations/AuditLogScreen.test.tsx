@@ -57,3 +57,17 @@ test("an unknown action is not shown as its key", async () => {
 
   expect(await screen.findByText("Change made")).toBeVisible();
 });
+
+test("returning from a record shows the change made there", async () => {
+  const server = await openAuditLog([
+    buildAuditEvent({ action: "sale.created", entityType: "sale" }),
+  ]);
+  await pressControl(/Sale recorded/);
+  server.routes["GET /audit-events"] = buildPage([
+    buildAuditEvent({ action: "sale.refunded", entityType: "sale" }),
+  ]);
+
+  await pressControl("Back");
+
+  expect(await screen.findByText("Refund given")).toBeVisible();
+});

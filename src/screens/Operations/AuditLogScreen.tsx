@@ -6,12 +6,14 @@ import EmptyView from "../../components/ui/EmptyView";
 import FilterChips from "../../components/ui/FilterChips";
 import QueryContent from "../../components/ui/QueryContent";
 import Screen from "../../components/ui/Screen";
+import { useAutoRefetch } from "../../hooks/useAutoRefetch";
 import {
   useGetLocationOptionsQuery,
   type AuditEventResponse,
   type ListAuditEventsApiArg,
 } from "../../services/data/generatedApi";
 import { createPagedQuery } from "../../services/data/pagedQuery";
+import { useServerClock } from "../../store/hooks";
 import { layout } from "../../theme/layout";
 import { ENTITY_TYPES } from "./auditActions";
 import { listAuditPeriods } from "./auditPeriods";
@@ -51,12 +53,14 @@ const EMPTY_VIEWS = {
 };
 
 export default function AuditLogScreen() {
+  const getServerTime = useServerClock();
   const [entityType, setEntityType] = useState<string>();
   const [actorId, setActorId] = useState<string>();
-  const [periods] = useState(() => listAuditPeriods(new Date()));
+  const [periods] = useState(() => listAuditPeriods(new Date(getServerTime())));
   const [periodLabel, setPeriodLabel] = useState<string>();
   const period = periods.find(({ label }) => label === periodLabel);
   const events = useAuditEventPages({ entityType, actorId, ...period?.filter });
+  useAutoRefetch(events.refetch);
   const actorOptions = useActorOptions();
   const locationOptions = useGetLocationOptionsQuery();
 

@@ -4,7 +4,7 @@ import { startOfMonth } from "date-fns/startOfMonth";
 import { subDays } from "date-fns/subDays";
 import { subMonths } from "date-fns/subMonths";
 
-export type AuditPeriod = {
+type AuditPeriod = {
   label: string;
   filter: { startDate: string; endDate: string; timezone: string };
 };
