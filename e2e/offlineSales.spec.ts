@@ -115,7 +115,9 @@ test("an offline receipt's link shows the customer the codes once the Register r
   await context.setOffline(false);
 
   const code = await getText(page, UNLOCK_CODE).innerText();
-  await expect(getText(customerPage, code)).toBeVisible();
+  await expect(
+    customerPage.getByLabel(`Unlock code ${[...code].join(", ")}`),
+  ).toHaveText(code);
   await expect(getText(customerPage, hunt.name)).toBeVisible();
   await customerPage.close();
 });

@@ -21,6 +21,10 @@ async function createCapacityConflict(staff, hunt) {
   return createCashSale(staff, hunt, 2, { queuedAt: new Date() });
 }
 
+function formatCodeLabel(code: string) {
+  return [...code].join(", ");
+}
+
 test("a code typed in lower case with a hyphen finds its sale", async ({
   page,
   operator,
@@ -37,7 +41,7 @@ test("a code typed in lower case with a hyphen finds its sale", async ({
 
   await expect(getButton(page, /3 tickets/)).toBeHidden();
   await pressButton(page, /2 tickets/);
-  await pressButton(page, new RegExp(code));
+  await pressButton(page, new RegExp(formatCodeLabel(code)));
   await expect(page.getByLabel("QR code, Ticket 1 of 2")).toBeVisible();
 });
 
@@ -69,7 +73,9 @@ test("refunding one ticket voids its code and lowers the day's total", async ({
   await pressButton(page, /3 tickets/);
 
   await pressButton(page, "Refund");
-  await page.getByRole("checkbox", { name: sale.codes[1].code }).click();
+  await page
+    .getByRole("checkbox", { name: formatCodeLabel(sale.codes[1].code) })
+    .click();
   await fillFields(page, { Reason: "One player is ill" });
   await expectFacts(page, "Cash to return: $15.00");
   await pressButton(page, "Record refund");

@@ -115,3 +115,25 @@ test("a refused Accept shows the server's reason", async () => {
     await screen.findByText("Refund this sale instead."),
   ).toBeOnTheScreen();
 });
+
+test("a screen reader spells out a listed code", async () => {
+  await openSale(buildSaleDetail());
+
+  expect(
+    screen.getByRole("button", {
+      name: "Unlock code A, B, C, D, 2, 3, 4, 5. Not used yet",
+    }),
+  ).toBeVisible();
+});
+
+test("a screen reader spells out a code to refund", async () => {
+  await openSale(buildSaleDetail());
+
+  await pressControl("Refund");
+
+  expect(
+    screen.getByRole("checkbox", {
+      name: "Unlock code A, B, C, D, 2, 3, 4, 5",
+    }),
+  ).toBeVisible();
+});

@@ -81,6 +81,7 @@
       }
       h2 {
         font-size: 1.125rem;
+        line-height: 1.25;
       }
       p {
         color: var(--text-secondary);

@@ -66,18 +66,17 @@
 }
 dl div {
   display: flex;
+  flex-wrap: wrap;
   justify-content: space-between;
-  gap: 16px;
+  column-gap: 16px;
   padding: 8px 0;
   border-top: 1px solid var(--separator);
 }
 dt {
-  flex-shrink: 0;
   color: var(--text-secondary);
 }
 dd {
   font-weight: 600;
-  text-align: right;
 }
 {% endblock %}
 
@@ -87,6 +86,11 @@ dd {
   <h1>{{ heading }}</h1>
   <p>{{ message }}</p>
 </section>
+{% endmacro %}
+
+{# The label makes a screen reader spell the code out. #}
+{% macro render_code(code, color_class="") %}
+  <div class="code {{ color_class }}" role="img" aria-label="Unlock code {{ code | join(', ') }}">{{ code }}</div>
 {% endmacro %}
 
 {% macro render_detail(label, value) %}
@@ -121,9 +125,9 @@ dd {
   </div>
   {% if unlock_code.status == "issued" %}
   <img src="{{ receipt.build_qr_data_uri(unlock_code.code) }}" alt="QR code for ticket {{ loop.index }}" width="232" height="232" />
-  <div class="code">{{ unlock_code.code }}</div>
+  {{ render_code(unlock_code.code) }}
   {% elif unlock_code.status == "redeemed" %}
-  <div class="code muted">{{ unlock_code.code }}</div>
+  {{ render_code(unlock_code.code, "muted") }}
   {% endif %}
 </section>
 {% endfor %}

@@ -4,6 +4,7 @@ import { useDependencies } from "../../context/DependenciesContext";
 import { useActionRunner } from "../../hooks/useActionRunner";
 import { layout } from "../../theme/layout";
 import { showToast } from "../../utils/toast";
+import { formatCodeLabel } from "../../utils/unlockCodes";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
 import ButtonRow from "../ui/ButtonRow";
@@ -48,7 +49,7 @@ export default function UnlockCodeCard({
       </View>
       <AppText
         variant="code"
-        aria-label={`Unlock code ${[...code].join(", ")}`}
+        aria-label={formatCodeLabel(code)}
         style={layout.centeredText}
       >
         {code}

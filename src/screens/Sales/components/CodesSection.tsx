@@ -1,12 +1,52 @@
 import { useState } from "react";
+import { View } from "react-native";
 import ListRow from "../../../components/list/ListRow";
 import UnlockCodeCard from "../../../components/sales/UnlockCodeCard";
 import AppText from "../../../components/ui/AppText";
 import Icon from "../../../components/ui/Icon";
 import Section from "../../../components/ui/Section";
 import Sheet from "../../../components/ui/Sheet";
-import type { SaleResponse } from "../../../services/data/generatedApi";
+import Touchable from "../../../components/ui/Touchable";
+import type {
+  SaleResponse,
+  UnlockCodeResponse,
+} from "../../../services/data/generatedApi";
+import { formatCodeLabel } from "../../../utils/unlockCodes";
 import { getCodeBadge } from "../saleRules";
+
+type CodeRowProps = {
+  code: UnlockCodeResponse;
+  timezone: string;
+  onPress: () => void;
+};
+
+/** Only an unused code can be pressed. */
+function CodeRow({ code, timezone, onPress }: CodeRowProps) {
+  const { label, tone } = getCodeBadge(code, timezone);
+  const isUsable = code.status === "issued";
+  const accessibilityLabel = `${formatCodeLabel(code.code)}. ${label}`;
+  const row = (
+    <ListRow
+      title={code.code}
+      trailing={
+        isUsable && <Icon name="qr-code-outline" size="lg" color="brand" />
+      }
+    >
+      <AppText variant="label" color={tone}>
+        {label}
+      </AppText>
+    </ListRow>
+  );
+  return isUsable ? (
+    <Touchable aria-label={accessibilityLabel} onPress={onPress}>
+      {row}
+    </Touchable>
+  ) : (
+    <View accessible aria-label={accessibilityLabel}>
+      {row}
+    </View>
+  );
+}
 
 type Props = { sale: SaleResponse };
 
@@ -16,22 +56,14 @@ export default function CodesSection({ sale }: Props) {
   const selectedCode = sale.codes[selectedIndex];
   return (
     <Section title="Unlock codes" icon="key-outline">
-      {sale.codes.map((code) => {
-        const { label, tone } = getCodeBadge(code, sale.timezone);
-        const isUsable = code.status === "issued";
-        return (
-          <ListRow
-            key={code.id}
-            title={code.code}
-            trailing={isUsable && <Icon name="qr-code-outline" size="lg" />}
-            onPress={isUsable ? () => setSelectedCodeId(code.id) : undefined}
-          >
-            <AppText variant="label" color={tone}>
-              {label}
-            </AppText>
-          </ListRow>
-        );
-      })}
+      {sale.codes.map((code) => (
+        <CodeRow
+          key={code.id}
+          code={code}
+          timezone={sale.timezone}
+          onPress={() => setSelectedCodeId(code.id)}
+        />
+      ))}
       {selectedCode && (
         <Sheet
           hostsToasts

@@ -5,19 +5,34 @@ import Icon from "../../../components/ui/Icon";
 import Touchable from "../../../components/ui/Touchable";
 import type { UnlockCodeResponse } from "../../../services/data/generatedApi";
 import { toggleItem } from "../../../utils/arrays";
+import { formatCodeLabel } from "../../../utils/unlockCodes";
 
 type CheckboxRowProps = {
   title: string;
+  /** Replaces `title` for a screen reader. */
+  accessibilityTitle?: string;
   description?: string;
   isChecked: boolean;
   onPress: () => void;
 };
 
-function CheckboxRow({ isChecked, onPress, ...rowProps }: CheckboxRowProps) {
+function CheckboxRow({
+  title,
+  accessibilityTitle = title,
+  description,
+  isChecked,
+  onPress,
+}: CheckboxRowProps) {
   return (
-    <Touchable role="checkbox" aria-checked={isChecked} onPress={onPress}>
+    <Touchable
+      role="checkbox"
+      aria-label={[accessibilityTitle, description].filter(Boolean).join(". ")}
+      aria-checked={isChecked}
+      onPress={onPress}
+    >
       <ListRow
-        {...rowProps}
+        title={title}
+        description={description}
         leading={
           <Icon
             name={isChecked ? "checkbox" : "square-outline"}
@@ -61,6 +76,7 @@ export default function TicketsField({ codes }: Props) {
         <CheckboxRow
           key={id}
           title={code}
+          accessibilityTitle={formatCodeLabel(code)}
           description={
             status === "redeemed"
               ? "Used: a refund ends this player's hunt"
