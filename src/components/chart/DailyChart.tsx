@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { layout } from "../../theme/layout";
 import { formatDay } from "../../utils/dates";
+import LargeAmount from "../sales/LargeAmount";
 import AppText from "../ui/AppText";
 import IconButton from "../ui/IconButton";
 import DailyBars, { type DailyValue } from "./DailyBars";
@@ -42,9 +43,9 @@ export default function DailyChart({ seriesName, values, formatValue }: Props) {
     <View>
       <View style={layout.spreadRow}>
         <View accessible style={layout.shrink}>
-          <AppText variant="title">
+          <LargeAmount variant="title">
             {formatValue(selection?.value ?? total)}
-          </AppText>
+          </LargeAmount>
           <AppText variant="detail" color="secondary">
             {selection ? formatDay(selection.day) : "In total"}
           </AppText>

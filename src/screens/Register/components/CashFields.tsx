@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import MoneyField from "../../../components/form/MoneyField";
 import { useFormField } from "../../../components/form/useFormField";
+import LargeAmount from "../../../components/sales/LargeAmount";
 import AppText from "../../../components/ui/AppText";
 import Button from "../../../components/ui/Button";
 import type { OnSaleHunt } from "../../../services/data/onSaleHunts";
@@ -45,9 +46,9 @@ export default function CashFields({ hunt }: Props) {
       {tenderedCents !== null && tenderedCents >= totalCents && (
         <View accessible style={layout.spreadRow}>
           <AppText color="secondary">Change</AppText>
-          <AppText variant="title" color="success">
+          <LargeAmount variant="title" color="success" style={layout.shrink}>
             {formatMoney(tenderedCents - totalCents, hunt)}
-          </AppText>
+          </LargeAmount>
         </View>
       )}
     </>

@@ -1,12 +1,10 @@
 import { View } from "react-native";
+import LargeAmount from "../../../components/sales/LargeAmount";
 import AppText from "../../../components/ui/AppText";
 import StatusBadge, { type Badge } from "../../../components/ui/StatusBadge";
 import { layout } from "../../../theme/layout";
 
 type Props = { label: string; amount: string; badge?: Badge };
-
-// A longer amount in the display size overflows a 320-point screen at 150% text size.
-const MAX_DISPLAY_LENGTH = 10;
 
 /** The main figure of a hero card. */
 export default function AmountHeadline({ label, amount, badge }: Props) {
@@ -23,12 +21,7 @@ export default function AmountHeadline({ label, amount, badge }: Props) {
         </AppText>
         {badge && <StatusBadge {...badge} />}
       </View>
-      <AppText
-        aria-label={`${label}: ${amount}`}
-        variant={amount.length > MAX_DISPLAY_LENGTH ? "title" : "display"}
-      >
-        {amount}
-      </AppText>
+      <LargeAmount aria-label={`${label}: ${amount}`}>{amount}</LargeAmount>
     </View>
   );
 }
