@@ -12,7 +12,7 @@ export const FIGURE_NAMES = [
   "avgCompletionMin",
 ] as const;
 
-export type FigureName = (typeof FIGURE_NAMES)[number];
+type FigureName = (typeof FIGURE_NAMES)[number];
 export type Figures = Pick<LocationFigures, FigureName>;
 type Appearance = { label: string; icon: IconName; tone: Tone };
 

@@ -11,7 +11,7 @@ export type TokenManager = {
   getSignInVersion: () => number;
 };
 
-export const SIGNED_OUT_ERROR: ApiError = {
+const SIGNED_OUT_ERROR: ApiError = {
   status: 401,
   code: "invalid_token",
   message: "Your sign-in has expired. Sign in again.",

@@ -34,7 +34,7 @@ export type CardEntry = BaseEntry & {
 
 export type QueueEntry = CashEntry | CardEntry;
 
-export type EntryStatus = "unsent" | "interrupted" | "refused" | "obsolete";
+type EntryStatus = "unsent" | "interrupted" | "refused" | "obsolete";
 
 /** Returns the status of an entry whose checkout is no longer running. */
 export function getEntryStatus(entry: QueueEntry): EntryStatus {
