@@ -78,6 +78,31 @@ test("a pasted coordinate pair fills both fields when there is no map", async ()
   });
 });
 
+test("a coordinate pair typed key by key fills both fields", async () => {
+  const server = await openNewStop();
+
+  for (const key of "41.8917, -87.6079") {
+    await fillField(
+      "Latitude",
+      screen.getByLabelText("Latitude").props.value + key,
+    );
+  }
+
+  expect(await saveAndGetBody(server)).toMatchObject({
+    lat: 41.8917,
+    lng: -87.6079,
+  });
+});
+
+test("a field with a coordinate pair shows its own number after a blur", async () => {
+  await openNewStop();
+  await fillField("Latitude", "41.8917, -87.6079");
+
+  await fireEvent(screen.getByLabelText("Latitude"), "blur");
+
+  expect(screen.getByLabelText("Latitude")).toHaveDisplayValue("41.8917");
+});
+
 test.each([true, false])(
   "the position marker follows the permission result %s",
   async (isGranted) => {

@@ -5,10 +5,14 @@ import { layout } from "../../theme/layout";
 import { spacing } from "../../theme/metrics";
 import type { Coordinates } from "../../types/dependencies";
 import { getEnclosingRegion } from "../../utils/mapRegion";
-import { parseDecimal } from "../../utils/numbers";
 import MapPanel from "../map/MapPanel";
 import NumberPin from "../map/NumberPin";
 import AppText from "../ui/AppText";
+import {
+  parseCoordinates,
+  splitCoordinatePair,
+  type CoordinateTexts,
+} from "./coordinateText";
 import TextField from "./TextField";
 import { useFormField } from "./useFormField";
 
@@ -20,22 +24,6 @@ type Props = {
 };
 
 const COORDINATE_DECIMALS = 6;
-// "41.8827, -87.6233", as map apps copy a position.
-const COORDINATE_PAIR_PATTERN = /^\s*\(?(-?\d+\.\d+)[,\s]+(-?\d+\.\d+)\)?\s*$/;
-
-function parseCoordinates(
-  latText: string,
-  lngText: string,
-): Coordinates | null {
-  const lat = parseDecimal(latText);
-  const lng = parseDecimal(lngText);
-  return lat !== null &&
-    lng !== null &&
-    Math.abs(lat) <= 90 &&
-    Math.abs(lng) <= 180
-    ? { lat, lng }
-    : null;
-}
 
 /** Edits the form's `lat` and `lng` texts with a map pin or the keyboard. */
 export default function CoordinateFields({
@@ -46,27 +34,46 @@ export default function CoordinateFields({
   const { MapView } = useDependencies();
   const lat = useFormField<string>("lat", "Latitude");
   const lng = useFormField<string>("lng", "Longitude");
-  const pin = parseCoordinates(lat.value, lng.value);
+  const texts = { lat: lat.value, lng: lng.value };
+  const pin = parseCoordinates(texts);
+  // A field shows a pair whole until it loses the focus, since more digits can follow.
+  const [pairTexts, setPairTexts] = useState<Partial<CoordinateTexts>>({});
   const [region, setRegion] = useState(() =>
     getEnclosingRegion(pin ? [pin] : defaultPoints),
   );
 
   function movePin(coordinates: Coordinates): void {
+    setPairTexts({});
     lat.setValue(coordinates.lat.toFixed(COORDINATE_DECIMALS));
     lng.setValue(coordinates.lng.toFixed(COORDINATE_DECIMALS));
   }
 
-  function changeTexts(typedLat: string, typedLng: string): void {
-    const pair =
-      COORDINATE_PAIR_PATTERN.exec(typedLat) ??
-      COORDINATE_PAIR_PATTERN.exec(typedLng);
-    const [, latText = typedLat, lngText = typedLng] = pair ?? [];
-    lat.setValue(latText);
-    lng.setValue(lngText);
-    const typedPin = parseCoordinates(latText, lngText);
+  function changeText(name: keyof Coordinates, text: string): void {
+    const pair = splitCoordinatePair(text);
+    const newTexts = pair ?? { ...texts, [name]: text };
+    setPairTexts(pair ? { [name]: text } : {});
+    lat.setValue(newTexts.lat);
+    lng.setValue(newTexts.lng);
+    const typedPin = parseCoordinates(newTexts);
     if (typedPin) {
       setRegion(getEnclosingRegion([typedPin]));
     }
+  }
+
+  function renderField(name: keyof Coordinates, label: string) {
+    return (
+      <View style={layout.fill}>
+        <TextField
+          name={name}
+          label={label}
+          // The iOS decimal pad has no minus sign.
+          keyboardType="numbers-and-punctuation"
+          value={pairTexts[name] ?? texts[name]}
+          onChangeText={(text) => changeText(name, text)}
+          onBlur={() => setPairTexts({})}
+        />
+      </View>
+    );
   }
 
   return (
@@ -93,24 +100,9 @@ export default function CoordinateFields({
           Tap the map, drag the pin or type the coordinates.
         </AppText>
       )}
-      {/* The iOS decimal pad has no minus sign. */}
       <View style={styles.columns}>
-        <View style={layout.fill}>
-          <TextField
-            name="lat"
-            label="Latitude"
-            keyboardType="numbers-and-punctuation"
-            onChangeText={(text) => changeTexts(text, lng.value)}
-          />
-        </View>
-        <View style={layout.fill}>
-          <TextField
-            name="lng"
-            label="Longitude"
-            keyboardType="numbers-and-punctuation"
-            onChangeText={(text) => changeTexts(lat.value, text)}
-          />
-        </View>
+        {renderField("lat", "Latitude")}
+        {renderField("lng", "Longitude")}
       </View>
     </>
   );
