@@ -26,7 +26,7 @@ export default function ChallengeReviewScreen() {
   const challenges = queue.currentData?.items ?? [];
   const [reviewChallenge] = useReviewChallengeMutation();
   const { isApproving, failures, approveChallenges, clearFailures } =
-    useChallengeApproval();
+    useChallengeApproval(queue.refetch);
   const [selection, setSelection] = useState<ChallengeResponse[]>([]);
   const [challengeToReject, setChallengeToReject] =
     useState<ChallengeResponse | null>(null);

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard";
 import { convertToApiError } from "../../services/data/apiError";
 import {
   useReviewChallengeMutation,
@@ -10,6 +11,7 @@ import { showToast } from "../../utils/toast";
 type ApprovalFailure = { challenge: ChallengeResponse; message: string };
 
 type ChallengeApproval = {
+  /** Stays true until the approved challenges have left the queue. */
   isApproving: boolean;
   failures: ApprovalFailure[];
   approveChallenges: (challenges: ChallengeResponse[]) => Promise<void>;
@@ -17,7 +19,10 @@ type ChallengeApproval = {
 };
 
 /** Approves each challenge at the version that the Director saw. One failure stops no other. */
-export function useChallengeApproval(): ChallengeApproval {
+export function useChallengeApproval(
+  refetchQueue: () => unknown,
+): ChallengeApproval {
+  const { isTapBlocked, blockTaps } = useDoubleTapGuard();
   const [reviewChallenge] = useReviewChallengeMutation();
   const [isApproving, setIsApproving] = useState(false);
   const [failures, setFailures] = useState<ApprovalFailure[]>([]);
@@ -40,22 +45,24 @@ export function useChallengeApproval(): ChallengeApproval {
   async function approveChallenges(
     challenges: ChallengeResponse[],
   ): Promise<void> {
+    blockTaps();
     setIsApproving(true);
     const results = await Promise.all(challenges.map(approveChallenge));
     const newFailures = results.filter((result) => result !== null);
     const approvedCount = challenges.length - newFailures.length;
+    setFailures(newFailures);
     if (approvedCount > 0) {
       showToast(
         "success",
         `${formatCount(approvedCount, "challenge")} approved`,
       );
+      await refetchQueue();
     }
-    setFailures(newFailures);
     setIsApproving(false);
   }
 
   return {
-    isApproving,
+    isApproving: isApproving || isTapBlocked,
     failures,
     approveChallenges,
     clearFailures: () => setFailures([]),

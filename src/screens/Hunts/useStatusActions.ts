@@ -1,5 +1,6 @@
 import type { ToolbarAction } from "../../components/ui/ActionToolbar";
 import { useActionRunner } from "../../hooks/useActionRunner";
+import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard";
 import {
   useArchiveHuntMutation,
   useEndHuntMutation,
@@ -61,6 +62,7 @@ export function useStatusActions(
   hunt: HuntDetailResponse,
 ): Record<StatusActionName, ToolbarAction> {
   const { isRunning, runAction } = useActionRunner();
+  const { isTapBlocked, blockTaps } = useDoubleTapGuard();
   const [publishHunt] = usePublishHuntMutation();
   const [pauseHunt] = usePauseHuntMutation();
   const [resumeHunt] = useResumeHuntMutation();
@@ -84,12 +86,14 @@ export function useStatusActions(
     return {
       label,
       icon,
-      isDisabled: isRunning,
-      onPress: () =>
+      isDisabled: isRunning || isTapBlocked,
+      onPress: () => {
+        blockTaps();
         runAction(() => mutations[name]({ huntId: hunt.id }).unwrap(), {
           confirmation,
           ...options,
-        }),
+        });
+      },
     };
   }
 
