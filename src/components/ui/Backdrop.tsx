@@ -10,7 +10,7 @@ type Props = PropsWithChildren<{
   onClose: () => void;
 }>;
 
-/** A dimmed modal layer. A tap outside `children`, or Android's back gesture, calls `onClose`. */
+/** A dimmed modal layer. A tap outside `children`, Android's back or VoiceOver's escape calls `onClose`. */
 export default function Backdrop({ justifyContent, onClose, children }: Props) {
   const paddingTop = useSafeAreaInsets().top + spacing.lg;
   return (
@@ -23,6 +23,7 @@ export default function Backdrop({ justifyContent, onClose, children }: Props) {
     >
       <KeyboardAvoidingView
         behavior="padding"
+        onAccessibilityEscape={onClose}
         style={[styles.backdrop, { justifyContent, paddingTop }]}
       >
         <Pressable

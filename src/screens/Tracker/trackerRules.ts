@@ -11,7 +11,7 @@ import { isHuntReadOnly } from "../../services/data/huntStatus";
 import { isEarlier } from "../../services/realtime/ranking";
 import { matchesSearch } from "../../utils/search";
 
-export type RankingEntry = {
+type RankingEntry = {
   id: string;
   rank: number;
   participant: ParticipantResponse;

@@ -29,7 +29,6 @@ export default function PhotoViewer({
   return (
     <Backdrop justifyContent="center" onClose={onClose}>
       <View
-        onAccessibilityEscape={onClose}
         style={[
           StyleSheet.absoluteFill,
           styles.viewer,
