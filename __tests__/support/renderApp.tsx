@@ -16,6 +16,12 @@ export async function fillField(label: string, text: string) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
+/** Sends Android's back gesture to the modal on top. */
+export async function requestModalClose() {
+  const modals = screen.container.queryAll(({ type }) => type === "Modal");
+  await fireEvent(modals.at(-1), "requestClose");
+}
+
 /** Renders the whole app against a fake server, and signs in as `role` unless it is null. */
 export async function renderApp({
   role = "operator",

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { createExternalTerminalCardReader } from "../../../src/components/sales/ExternalTerminalCardReader";
 import { buildHunt } from "../../support/factories";
 import { ErrorReply } from "../../support/fakeServer";
@@ -7,7 +7,12 @@ import {
   sellByCard,
   takeRegisterOffline,
 } from "../../support/openRegister";
-import { advanceTime, fillField, pressControl } from "../../support/renderApp";
+import {
+  advanceTime,
+  fillField,
+  pressControl,
+  requestModalClose,
+} from "../../support/renderApp";
 
 const SERVER_ERROR = new ErrorReply(500, "internal_error");
 
@@ -130,7 +135,7 @@ test("Approved needs a reference", async () => {
 test("Android's back gesture does not close a payment", async () => {
   await startTerminalPayment();
 
-  await fireEvent(screen.getByText("Card payment"), "requestClose");
+  await requestModalClose();
 
   expect(screen.getByText("Card payment")).toBeVisible();
 });
@@ -149,10 +154,8 @@ test("the next launch asks for the outcome of an interrupted payment", async () 
 test("a postponed outcome can be recorded from Sales history", async () => {
   const { api, restartApp } = await startTerminalPayment();
   await restartApp();
-  await fireEvent(
-    await screen.findByText("Unfinished card payment"),
-    "requestClose",
-  );
+  await screen.findByText("Unfinished card payment");
+  await requestModalClose();
   await pressControl("Register", "tab");
   await pressControl(/A sale needs attention/);
 
