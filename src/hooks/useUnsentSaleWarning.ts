@@ -1,10 +1,13 @@
+import { useAppSelector } from "../store/hooks";
+import { selectQueuedEntries } from "../store/saleQueueSlice";
 import { formatCount } from "../utils/numbers";
-import { useUnsentSaleCount } from "./useUnsentSaleCount";
 
 /** Returns the warning that precedes a sign-out, or undefined if the server has every sale. */
 export function useUnsentSaleWarning(): string | undefined {
-  const unsentSaleCount = useUnsentSaleCount();
+  const unsentSaleCount = useAppSelector(
+    (state) => selectQueuedEntries(state).length,
+  );
   return unsentSaleCount === 0
     ? undefined
-    : `This phone has ${formatCount(unsentSaleCount, "unsent sale")}. Unsent sales are kept and sent at the next sign-in. If that isn't their seller, an Operator has to accept them before they get codes.`;
+    : `This phone has ${formatCount(unsentSaleCount, "unsent sale")}, which it will send at the next sign-in. If anyone but the seller signs in, no codes are issued until an Operator accepts each sale.`;
 }
