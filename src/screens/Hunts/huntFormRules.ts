@@ -11,6 +11,7 @@ import type {
   UpdateHuntRequest,
 } from "../../services/data/generatedApi";
 import { requireValue } from "../../utils/assertions";
+import { getChangedValues } from "../../utils/changedValues";
 import { formatMoneyInput, parseMoney } from "../../utils/money";
 import { parseWholeNumber } from "../../utils/numbers";
 import {
@@ -92,17 +93,11 @@ export function buildUpdateRequest(
   location: LocationResponse,
   hunt: HuntDetailResponse,
 ): UpdateHuntRequest {
-  const initialValues = getHuntValues(hunt);
+  const changedValues = getChangedValues(values, getHuntValues(hunt));
   // Another location gives the same texts another zone and currency.
   const hasMoved = values.locationId !== hunt.locationId;
   const changes = Object.entries(buildCreateRequest(values, location)).filter(
-    ([name]) => {
-      const fieldName = name as keyof HuntValues;
-      return (
-        hasMoved ||
-        String(values[fieldName]) !== String(initialValues[fieldName])
-      );
-    },
+    ([name]) => hasMoved || name in changedValues,
   );
   return { ...Object.fromEntries(changes), version: hunt.version };
 }

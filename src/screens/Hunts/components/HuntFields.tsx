@@ -19,7 +19,8 @@ export default function HuntFields({ hunt, locations }: Props) {
   const locationId = useFormField<string>("locationId", "Location").value;
   const location = locations.find(({ id }) => id === locationId);
   const status = hunt?.status ?? "draft";
-  const activeConcierges = useListConciergesQuery().data?.items ?? [];
+  const concierges = useListConciergesQuery();
+  const activeConcierges = concierges.data?.items ?? [];
   // A suspended concierge can still be assigned, and must be listed to be removed.
   const conciergeNames = new Map(
     [...activeConcierges, ...(hunt?.concierges ?? [])].map(({ id, name }) => [
@@ -67,7 +68,11 @@ export default function HuntFields({ hunt, locations }: Props) {
           name="conciergeIds"
           label="Concierges"
           placeholder="Nobody assigned"
-          emptyMessage="There are no concierges yet. A Director can invite them under Staff."
+          emptyMessage={
+            concierges.data
+              ? "There are no concierges yet. A Director can invite them under Staff."
+              : "The list of concierges hasn't loaded. You can save the hunt and assign them later."
+          }
           options={Array.from(conciergeNames, ([value, label]) => ({
             value,
             label,
