@@ -1,5 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
+import { Keyboard } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useActionRunner } from "../../hooks/useActionRunner";
 import { useIsOnline } from "../../store/hooks";
 import { showToast } from "../../utils/toast";
@@ -55,6 +57,7 @@ export default function FormScreen<Values extends object, Result>(
   } = props;
   const isOnline = useIsOnline();
   const isReadOnly = !isOnline || readOnlyReason !== undefined;
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { runAction } = useActionRunner();
   const pressedSubmission = useRef<Submission<Values, Result>>(props);
   // Navigation waits for the render that turns the discard guard off.
@@ -103,8 +106,13 @@ export default function FormScreen<Values extends object, Result>(
       : [props];
     return (
       <>
-        <FormErrorNotice />
-        <FieldErrorSummary />
+        {/* Above the keyboard of a small phone, these would cover the field. */}
+        {!isKeyboardVisible && (
+          <>
+            <FormErrorNotice />
+            <FieldErrorSummary />
+          </>
+        )}
         <ButtonRow>
           {submissions.map((submission) => (
             <Button
@@ -115,6 +123,7 @@ export default function FormScreen<Values extends object, Result>(
               isDisabled={!isOnline || exit !== null}
               onPress={() => {
                 pressedSubmission.current = submission;
+                Keyboard.dismiss();
                 handleSubmit();
               }}
             />

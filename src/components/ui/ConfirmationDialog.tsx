@@ -23,7 +23,7 @@ export default function ConfirmationDialog({
     <Backdrop justifyContent="center" onClose={onCancel}>
       <Card role="alertdialog" style={styles.dialog}>
         <ScrollView contentContainerStyle={layout.stack}>
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant="title" numberOfLines={3}>
             {title}
           </AppText>
           <AppText color="secondary">{message}</AppText>

@@ -11,6 +11,7 @@ type Props = {
   tone: Tone;
   message: string;
   icon?: IconName;
+  numberOfLines?: number;
   onPress?: () => void;
 };
 
@@ -24,6 +25,7 @@ export default function Notice({
   tone,
   message,
   icon = TONE_ICONS[tone] ?? "information-circle",
+  numberOfLines,
   onPress,
 }: Props) {
   const colors = useColors();
@@ -36,7 +38,12 @@ export default function Notice({
       ]}
     >
       <Icon name={icon} color={tone} />
-      <AppText variant="label" color={tone} style={layout.fill}>
+      <AppText
+        variant="label"
+        color={tone}
+        numberOfLines={numberOfLines}
+        style={layout.fill}
+      >
         {message}
       </AppText>
       {onPress && <Icon name="chevron-forward" size="sm" color={tone} />}

@@ -1,11 +1,14 @@
 import type { ReactNode } from "react";
+import { ScrollView } from "react-native";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useBottomInset } from "../../hooks/useBottomInset";
 import {
   convertToApiError,
   isRefusal,
   isServerUnreachable,
 } from "../../services/data/apiError";
 import type { QueryResult } from "../../services/data/pagedQuery";
+import { spacing } from "../../theme/metrics";
 import EmptyView from "./EmptyView";
 import Skeleton from "./Skeleton";
 
@@ -24,6 +27,8 @@ export default function QueryContent<Data>({
   const error = query.error ? convertToApiError(query.error) : undefined;
   const data = error && isRefusal(error) ? undefined : query.currentData;
   useAnnouncement(data === undefined ? error?.message : undefined);
+  // Retry scrolls clear of the tab bar and a floating button.
+  const paddingBottom = useBottomInset() + spacing.xxl;
 
   if (data !== undefined) {
     return children?.(data);
@@ -32,15 +37,21 @@ export default function QueryContent<Data>({
     return skeleton;
   }
   return (
-    <EmptyView
-      icon={
-        isServerUnreachable(error)
-          ? "cloud-offline-outline"
-          : "alert-circle-outline"
-      }
-      title="Couldn't load this"
-      message={error.message}
-      action={{ label: "Retry", icon: "refresh", onPress: query.refetch }}
-    />
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom }}
+    >
+      <EmptyView
+        icon={
+          isServerUnreachable(error)
+            ? "cloud-offline-outline"
+            : "alert-circle-outline"
+        }
+        title="Couldn't load this"
+        message={error.message}
+        action={{ label: "Retry", icon: "refresh", onPress: query.refetch }}
+      />
+    </ScrollView>
   );
 }

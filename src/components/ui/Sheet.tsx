@@ -1,7 +1,13 @@
-import type { PropsWithChildren, ReactNode } from "react";
+import {
+  useRef,
+  type ComponentRef,
+  type PropsWithChildren,
+  type ReactNode,
+} from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createThemedStyles } from "../../context/PaletteContext";
+import { useFocusedFieldScroll } from "../../hooks/useFocusedFieldScroll";
 import { layout } from "../../theme/layout";
 import { radii, sizes, spacing } from "../../theme/metrics";
 import AppText from "./AppText";
@@ -27,12 +33,13 @@ export default function Sheet({
 }: Props) {
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom;
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const fieldScroll = useFocusedFieldScroll((y) =>
+    scrollViewRef.current?.scrollTo({ y, animated: false }),
+  );
   return (
     <Backdrop justifyContent="flex-end" onClose={onClose}>
-      <View
-        onAccessibilityEscape={onClose}
-        style={[styles.sheet, { paddingBottom }]}
-      >
+      <View style={[styles.sheet, { paddingBottom }]}>
         <View style={styles.handle} />
         <View style={[layout.row, styles.header]}>
           <AppText
@@ -46,12 +53,22 @@ export default function Sheet({
           <IconButton label="Close" icon="close" onPress={onClose} />
         </View>
         <ScrollView
+          ref={scrollViewRef}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
+          onScroll={({ nativeEvent }) =>
+            fieldScroll.onScrollOffsetChange(nativeEvent.contentOffset.y)
+          }
+          onLayout={({ nativeEvent }) =>
+            fieldScroll.onViewportHeightChange(nativeEvent.layout.height)
+          }
         >
-          {children}
+          <View {...fieldScroll.contentProps} style={styles.content}>
+            {children}
+          </View>
         </ScrollView>
-        {footer && <View style={styles.content}>{footer}</View>}
+        {footer && (
+          <View style={[styles.content, styles.footer]}>{footer}</View>
+        )}
       </View>
       {hostsToasts && <ToastHost />}
     </Backdrop>
@@ -78,5 +95,10 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.lg,
+  },
+  footer: {
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.separator,
   },
 }));

@@ -7,6 +7,9 @@ import Toast, {
 import { radii, shadows, sizes, spacing } from "../../theme/metrics";
 import Notice from "./Notice";
 
+// A refused Publish has one line per stop.
+const MAX_LINE_COUNT = 6;
+
 function renderToast({
   type,
   text1 = "",
@@ -19,6 +22,7 @@ function renderToast({
         <Notice
           tone={type === "error" ? "danger" : "success"}
           message={text1}
+          numberOfLines={MAX_LINE_COUNT}
         />
       </Pressable>
     )

@@ -83,10 +83,10 @@ export default function HuntsScreen() {
           value={status}
           onChange={setStatus}
         />
-        {canManage && <RejectedChallengesNotice />}
       </ListFilters>
       <QueryList
         query={hunts}
+        header={canManage ? <RejectedChallengesNotice /> : undefined}
         renderItem={(hunt) => <HuntCard hunt={hunt} />}
         emptyView={status || search ? EMPTY_VIEWS.filtered : roleEmptyView}
       />

@@ -1,14 +1,17 @@
-import type { ReactNode } from "react";
+import { useRef, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import DraggableFlatList from "react-native-draggable-flatlist";
+import type { FlatList } from "react-native-gesture-handler";
 import AppText from "../../../components/ui/AppText";
 import { useDependencies } from "../../../context/DependenciesContext";
 import { useActionRunner } from "../../../hooks/useActionRunner";
+import { useFocusedFieldScroll } from "../../../hooks/useFocusedFieldScroll";
 import {
   generatedApi,
   useListStopsQuery,
   useReorderStopsMutation,
   type HuntResponse,
+  type StopResponse,
 } from "../../../services/data/generatedApi";
 import { getStopsReadOnlyReason } from "../../../services/data/huntStatus";
 import { useAppDispatch, useIsOnline } from "../../../store/hooks";
@@ -33,6 +36,10 @@ export default function StopOrderList({ hunt, header, footer }: Props) {
   const [reorderStops] = useReorderStopsMutation();
   const canReorder =
     useIsOnline() && !getStopsReadOnlyReason(hunt) && !isRunning;
+  const listRef = useRef<FlatList<StopResponse>>(null);
+  const fieldScroll = useFocusedFieldScroll((offset) =>
+    listRef.current?.scrollToOffset({ offset, animated: false }),
+  );
 
   async function saveOrder(fromIndex: number, toIndex: number): Promise<void> {
     const items = moveItem(stops, fromIndex, toIndex).map((stop, index) => ({
@@ -67,6 +74,7 @@ export default function StopOrderList({ hunt, header, footer }: Props) {
 
   return (
     <DraggableFlatList
+      ref={listRef}
       data={stops}
       keyExtractor={(stop) => stop.id}
       renderItem={({ item, drag, isActive }) => (
@@ -80,11 +88,18 @@ export default function StopOrderList({ hunt, header, footer }: Props) {
       )}
       onDragEnd={({ from, to }) => moveStop(from, to)}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
+      onScrollOffsetChange={fieldScroll.onScrollOffsetChange}
+      onLayout={({ nativeEvent }) =>
+        fieldScroll.onViewportHeightChange(nativeEvent.layout.height)
+      }
       keyboardShouldPersistTaps="handled"
       containerStyle={layout.fill}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
-        <View style={[layout.stack, styles.header]}>
+        <View
+          {...fieldScroll.contentProps}
+          style={[layout.stack, styles.header]}
+        >
           {header}
           <AppText role="heading" variant="overline" color="muted">
             Stops, in order
@@ -102,6 +117,6 @@ export default function StopOrderList({ hunt, header, footer }: Props) {
 }
 
 const styles = StyleSheet.create({
-  content: { padding: spacing.lg },
-  header: { paddingBottom: spacing.sm },
+  content: { padding: spacing.lg, paddingTop: 0 },
+  header: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
 });
