@@ -21,7 +21,7 @@ type Props<Values> = ApiFormOptions<Values> & {
 };
 
 const VERSION_CONFLICT_ADVICE =
-  "What you typed is kept, and the other fields show their changes. Check them and save again.";
+  "Your edits are kept. Check the other fields and save again.";
 
 function areValuesEqual(first: unknown, second: unknown): boolean {
   return JSON.stringify(first) === JSON.stringify(second);
