@@ -21,14 +21,14 @@ import { getAppLink, openAppLink, submitNewPassword } from "./support/links.ts";
 function createDirectorByCommand() {
   const email = `founder-${randomUUID()}@huntdesk.example`;
   execFileSync(
-    "server/.venv/bin/huntdesk",
+    ".venv/bin/huntdesk",
     [
       "create-director",
       `--email=${email}`,
       "--name=Founder",
       "--password-stdin",
     ],
-    { input: PASSWORD },
+    { cwd: "server", input: PASSWORD },
   );
   return { email };
 }
