@@ -4,7 +4,6 @@ import os
 import signal
 import sys
 from contextlib import ExitStack, suppress
-from pathlib import Path
 from tempfile import TemporaryDirectory
 from typing import Annotated
 
@@ -45,7 +44,7 @@ def check_environment(port: Port = 8000) -> None:
     try:
         execute_database_statement("CREATE DATABASE IF NOT EXISTS")
     except ValueError:
-        sys.exit(f"DATABASE_URL is not a MySQL address: {advice}")
+        sys.exit(f"DATABASE_URL is not the address of a MySQL database: {advice}")
     except OperationalError as error:
         sys.exit(f"Cannot use MySQL {error.orig}: start it, or {advice}")
     if any(is_port_open(port + offset) for offset in range(SMTP_OFFSET + 1)):
@@ -60,11 +59,8 @@ def is_redis_available() -> bool:
 
 
 def start_worker(stack: ExitStack) -> None:
-    schedule_file = Path(stack.enter_context(TemporaryDirectory())) / "schedule"
     arguments = ["-m", "celery", "--app=huntdesk.worker", "--quiet", "worker", "--concurrency=2"]
-    stack.enter_context(
-        run_process([sys.executable, *arguments, "--beat", f"--schedule={schedule_file}"])
-    )
+    stack.enter_context(run_process([sys.executable, *arguments, "--beat"]))
 
 
 def make_disposable(stack: ExitStack) -> None:

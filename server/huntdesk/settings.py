@@ -47,6 +47,8 @@ class DatabaseSettings(BaseSettings):
         # SQLAlchemy would read the rest of the password as the host, and name it in its errors.
         if database_url.count("@") > 1:
             raise ValueError(f'DATABASE_URL has more than one "@": {ENCODING_ADVICE}')
+        if not urlsplit(database_url).path.strip("/"):
+            raise ValueError("DATABASE_URL must end with a database name, such as /huntdesk")
         return database_url
 
     @property

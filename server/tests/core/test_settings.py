@@ -14,6 +14,7 @@ SECRET = "s3cr3t"
     ("name", "value", "expected_message"),
     [
         ("DATABASE_URL", "postgres://127.0.0.1/huntdesk", "must use the mysql scheme"),
+        ("DATABASE_URL", "mysql://root@127.0.0.1:3306", "must end with a database name"),
         ("PUBLIC_URL", "huntdesk.example", "must use the http or https scheme"),
         ("SMTP_URL", "127.0.0.1:25", "must use the smtp or smtps scheme"),
         ("SECRET_KEY", "short", "at least 32"),
