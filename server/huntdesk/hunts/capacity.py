@@ -21,6 +21,8 @@ VALID_CODE_COUNT = (
 RESERVED_TICKET_COUNT = (
     select(build_integer_sum(Sale.quantity))
     .where(Sale.hunt_id == Hunt.id, Sale.reserved_until > CURRENT_TIME)
+    # Reads only the unexpired reservations. MySQL would otherwise read every sale of the hunt.
+    .with_hint(Sale, "FORCE INDEX (ix_sales_reserved_until_hunt_id_quantity)")
     .correlate(Hunt)
     .scalar_subquery()
 )

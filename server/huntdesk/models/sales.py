@@ -49,7 +49,7 @@ class UnlockCodeStatus(StrEnum):
 class Sale(Base):
     __tablename__ = "sales"
     __table_args__ = (
-        Index(None, "hunt_id", "reserved_until"),
+        Index(None, "reserved_until", "hunt_id", "quantity"),
         # The sales history's sort order, alone and after each of its filters.
         Index(None, "local_day", "created_at"),
         Index(None, "location_id", "local_day", "created_at"),

@@ -574,9 +574,9 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_sales_hunt_id_reserved_until"),
+        op.f("ix_sales_reserved_until_hunt_id_quantity"),
         "sales",
-        ["hunt_id", "reserved_until"],
+        ["reserved_until", "hunt_id", "quantity"],
         unique=False,
     )
     op.create_index(
