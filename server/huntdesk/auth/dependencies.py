@@ -1,5 +1,6 @@
 """Authentication of staff requests, and role checks."""
 
+from collections.abc import AsyncIterator
 from dataclasses import dataclass
 from typing import Annotated
 from uuid import UUID
@@ -62,7 +63,20 @@ def authenticate_staff(access_token: BearerToken) -> AuthenticatedStaff:
     return load_signed_in_staff(UUID(decode_token(TokenType.ACCESS, access_token)["sub"]))
 
 
-CurrentStaff = Annotated[AuthenticatedStaff, Depends(authenticate_staff)]
+async def acquire_request_slot() -> AsyncIterator[None]:
+    yield
+
+
+# A request enters the queue of the 40 worker threads three times. This limit keeps that queue
+# short, so finished results do not accumulate in memory, and leaves threads for participants.
+RequestSlot = Annotated[None, Depends(acquire_request_slot, scope="function", max_concurrency=30)]
+
+
+def admit_staff_request(access_token: BearerToken, _slot: RequestSlot) -> AuthenticatedStaff:
+    return authenticate_staff(access_token)
+
+
+CurrentStaff = Annotated[AuthenticatedStaff, Depends(admit_staff_request)]
 
 
 async def require_manager(staff: CurrentStaff) -> AuthenticatedStaff:
