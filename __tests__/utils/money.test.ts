@@ -42,7 +42,7 @@ test.each([
 });
 
 test("the error for a grouped amount names the expected format", () => {
-  expect(validateMoney("1,500", CURRENCIES.USD)).toContain(
+  expect(validateMoney("1,500", CURRENCIES.USD, Infinity)).toContain(
     "at most 2 decimals and no grouping",
   );
 });
@@ -69,3 +69,10 @@ test.each(Object.values(CURRENCIES))(
     ).toEqual(amounts);
   },
 );
+
+test.each([
+  ["1000", undefined],
+  ["1000.01", "Enter at most $1,000.00"],
+])("a limit of 100000 cents gives %s the error %s", (text, expectedError) => {
+  expect(validateMoney(text, CURRENCIES.USD, 100_000)).toBe(expectedError);
+});

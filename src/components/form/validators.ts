@@ -1,6 +1,11 @@
 // These check only that text can be converted to a request value. The server declares every
 // length and range, and its messages appear under the same fields.
-import { formatMoneyInput, parseMoney, type Currency } from "../../utils/money";
+import {
+  formatMoney,
+  formatMoneyInput,
+  parseMoney,
+  type Currency,
+} from "../../utils/money";
 import { parseDecimal, parseWholeNumber } from "../../utils/numbers";
 import {
   convertFromWallTime,
@@ -29,9 +34,16 @@ export function validateDecimal(text: string): FieldError {
   );
 }
 
-export function validateMoney(text: string, currency: Currency): FieldError {
-  if (parseMoney(text, currency) !== null) {
-    return undefined;
+export function validateMoney(
+  text: string,
+  currency: Currency,
+  maxCents: number,
+): FieldError {
+  const amountCents = parseMoney(text, currency);
+  if (amountCents !== null) {
+    return amountCents > maxCents
+      ? `Enter at most ${formatMoney(maxCents, currency)}`
+      : undefined;
   }
   const { currencyDecimals } = currency;
   const decimals =

@@ -32,6 +32,9 @@ export type HuntValues = ScheduleValues & {
   conciergeIds: string[];
 };
 
+// The server's limit, whose own message is in minor units.
+const MAX_PRICE_CENTS = 100_000_000;
+
 export function getNewHuntValues(locations: LocationResponse[]): HuntValues {
   const onlyLocation = locations.length === 1 ? locations[0] : undefined;
   return {
@@ -67,7 +70,7 @@ export function validateHuntValues(
     locationId: location ? undefined : "Choose a location",
     capacity: validateWholeNumber(values.capacity),
     priceCents: location
-      ? validateMoney(values.priceCents, location)
+      ? validateMoney(values.priceCents, location, MAX_PRICE_CENTS)
       : validateRequired(values.priceCents),
   };
 }
