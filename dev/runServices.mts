@@ -9,7 +9,7 @@ import {
 } from "./addresses.mts";
 
 if (!existsSync("server/.venv")) {
-  console.error("server/.venv is missing: run `poetry -C server install`");
+  console.error("server/.venv is missing: run `poetry install` in server/");
   process.exit(1);
 }
 
