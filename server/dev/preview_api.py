@@ -12,4 +12,5 @@ def create_preview_app() -> ASGIApp:
         allow_origin_regex=r"http://(127\.0\.0\.1|localhost):\d+",
         allow_methods=["*"],
         allow_headers=["*"],
+        expose_headers=["Date"],
     )
