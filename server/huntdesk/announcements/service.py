@@ -9,10 +9,7 @@ from huntdesk.audit.service import record_audit_event
 from huntdesk.auth.dependencies import AuthenticatedStaff
 from huntdesk.hunts.rules import check_hunt_editable
 from huntdesk.hunts.scope import lock_visible_hunt
-from huntdesk.json_rows import (
-    fetch_json_rows,
-    select_json_rows,
-)
+from huntdesk.json_rows import fetch_json_rows, select_json_rows
 from huntdesk.live.publisher import publish_after_commit
 from huntdesk.live.schemas import AnnouncementMessage
 from huntdesk.models.announcements import Announcement

@@ -3,9 +3,7 @@ from sqlalchemy.orm import Session
 
 from huntdesk.analytics.date_ranges import DateRange
 from huntdesk.audit.schemas import AuditEventListQuery, AuditEventResponse
-from huntdesk.json_rows import (
-    select_json_rows,
-)
+from huntdesk.json_rows import select_json_rows
 from huntdesk.models.audit import AuditEvent
 from huntdesk.models.staff import StaffProfile
 from huntdesk.pagination import SortOrder, fetch_page

@@ -9,11 +9,7 @@ from huntdesk.auth.dependencies import AuthenticatedStaff
 from huntdesk.challenges.schemas import ChallengeListQuery, ChallengeResponse
 from huntdesk.errors import NotFoundError
 from huntdesk.hunts.scope import build_hunt_condition
-from huntdesk.json_rows import (
-    fetch_json_rows,
-    find_json_row,
-    select_json_rows,
-)
+from huntdesk.json_rows import fetch_json_rows, find_json_row, select_json_rows
 from huntdesk.models.challenges import Challenge, ChallengeStatus
 from huntdesk.models.hunts import READ_ONLY_STATUSES, Hunt
 from huntdesk.models.staff import StaffProfile

@@ -12,11 +12,7 @@ from huntdesk.hunts.concierges import list_assigned_concierges
 from huntdesk.hunts.publish_blockers import find_publish_blockers
 from huntdesk.hunts.schemas import HuntDetailResponse, HuntListQuery, HuntResponse
 from huntdesk.hunts.scope import build_hunt_condition
-from huntdesk.json_rows import (
-    fetch_json_rows,
-    find_json_row,
-    select_json_rows,
-)
+from huntdesk.json_rows import fetch_json_rows, find_json_row, select_json_rows
 from huntdesk.locations.columns import build_location_columns
 from huntdesk.models.base import CURRENT_TIME
 from huntdesk.models.hunts import OPEN_STATUSES, READ_ONLY_STATUSES, Hunt, HuntStatus

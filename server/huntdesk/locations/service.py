@@ -1,13 +1,14 @@
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import exists
 from sqlalchemy.orm import Session
 
 from huntdesk.audit.service import record_audit_event
 from huntdesk.auth.dependencies import AuthenticatedStaff
 from huntdesk.edits import apply_changes, get_changes
 from huntdesk.errors import FieldConflictError
+from huntdesk.json_rows import fetch_json_rows, select_json_rows
 from huntdesk.locations.options import get_currency_names, get_timezones
 from huntdesk.locations.schemas import (
     CreateLocationRequest,
@@ -19,22 +20,22 @@ from huntdesk.locations.schemas import (
 from huntdesk.locations.scope import build_location_condition, lock_visible_location
 from huntdesk.models.hunts import Hunt
 from huntdesk.models.locations import Location
-from huntdesk.pagination import build_single_page
 from huntdesk.schemas import Page
 
-SELECT_LOCATIONS = select(
+SELECT_LOCATIONS = select_json_rows(
     Location.__table__, exists().where(Hunt.location_id == Location.id).label("has_hunts")
 ).order_by(Location.name, Location.id)
 
 
 def list_locations(session: Session, staff: AuthenticatedStaff) -> Page[LocationResponse]:
     statement = SELECT_LOCATIONS.where(build_location_condition(staff, Location.id))
-    return build_single_page(LocationResponse, session.execute(statement))
+    return Page(items=fetch_json_rows(session, statement, LocationResponse), next_cursor=None)
 
 
 def get_location(session: Session, location_id: UUID) -> LocationResponse:
-    row = session.execute(SELECT_LOCATIONS.where(Location.id == location_id)).one()
-    return LocationResponse.model_validate(row)
+    statement = SELECT_LOCATIONS.where(Location.id == location_id)
+    [location] = fetch_json_rows(session, statement, LocationResponse)
+    return location
 
 
 @cache

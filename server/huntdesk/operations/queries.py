@@ -1,6 +1,6 @@
 """Finds what is running and what needs a Director's attention."""
 
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import and_, func, select
 from sqlalchemy.orm import Session
 
 from huntdesk.auth.dependencies import AuthenticatedStaff
@@ -8,9 +8,7 @@ from huntdesk.challenges.queries import count_pending_challenges, list_challenge
 from huntdesk.challenges.schemas import ChallengeListQuery
 from huntdesk.hunts.queries import SELECT_HUNT_RESPONSES
 from huntdesk.hunts.schemas import HuntResponse
-from huntdesk.json_rows import (
-    fetch_json_rows,
-)
+from huntdesk.json_rows import fetch_json_rows
 from huntdesk.models.auth import Account
 from huntdesk.models.base import CURRENT_TIME
 from huntdesk.models.challenges import ChallengeStatus
@@ -49,6 +47,10 @@ SELECT_COUNTS = select(
     select(func.count()).where(IS_FAILED_MAIL).label("failed_mail_count"),
 )
 
+SELECT_HUNTS_BY_END_TIME = SELECT_HUNT_RESPONSES.order_by(Hunt.ends_at, Hunt.id).limit(LIST_LIMIT)
+SELECT_LIVE_HUNTS = SELECT_HUNTS_BY_END_TIME.where(IS_LIVE)
+SELECT_SUSPENDED_HUNTS = SELECT_HUNTS_BY_END_TIME.where(IS_SUSPENDED)
+
 SELECT_FAILED_MAIL = (
     select(
         OutboxMail.__table__,
@@ -62,11 +64,6 @@ SELECT_FAILED_MAIL = (
     .order_by(OutboxMail.created_at.desc())
     .limit(LIST_LIMIT)
 )
-
-
-def list_hunts_by_end_time(session: Session, condition: ColumnElement[bool]) -> list[HuntResponse]:
-    statement = SELECT_HUNT_RESPONSES.where(condition).order_by(Hunt.ends_at, Hunt.id)
-    return fetch_json_rows(session, statement.limit(LIST_LIMIT), HuntResponse)
 
 
 def get_summary(session: Session, services: list[ServiceStatus]) -> OperationsSummaryResponse:
@@ -84,8 +81,8 @@ def get_operations(
     conflict_query = SaleListQuery(needs_attention=True, limit=LIST_LIMIT)
     return OperationsResponse(
         **dict(get_summary(session, services)),
-        live_hunts=list_hunts_by_end_time(session, IS_LIVE),
-        suspended_hunts=list_hunts_by_end_time(session, IS_SUSPENDED),
+        live_hunts=fetch_json_rows(session, SELECT_LIVE_HUNTS, HuntResponse),
+        suspended_hunts=fetch_json_rows(session, SELECT_SUSPENDED_HUNTS, HuntResponse),
         pending_reviews=list_challenges(session, staff, review_query).items,
         sale_conflicts=list_sales(session, staff, conflict_query).items,
         failed_mail=[FailedMail.model_validate(row) for row in session.execute(SELECT_FAILED_MAIL)],

@@ -15,9 +15,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import Select, SQLColumnExpression, literal
 
 from huntdesk.database import begin_transaction
-from huntdesk.json_rows import (
-    select_json_rows,
-)
+from huntdesk.json_rows import select_json_rows
 from huntdesk.locations.columns import build_location_columns
 from huntdesk.models.sales import Refund, Sale
 from huntdesk.money import convert_to_major_units

@@ -2,31 +2,16 @@
 
 from collections import Counter, defaultdict
 
-from sqlalchemy import (
-    CTE,
-    ColumnElement,
-    CompoundSelect,
-    case,
-    func,
-    literal,
-    select,
-    union_all,
-)
+from sqlalchemy import CTE, ColumnElement, CompoundSelect, case, func, literal, select, union_all
 from sqlalchemy.orm import Session
 
 from huntdesk.auth.dependencies import AuthenticatedStaff
 from huntdesk.database import cache_statement
-from huntdesk.json_rows import (
-    build_json_row,
-)
+from huntdesk.json_rows import build_json_row
 from huntdesk.models.locations import Location
 from huntdesk.models.sales import PaymentMethod, Refund, Sale
 from huntdesk.money import build_integer_sum
-from huntdesk.reports.filters import (
-    ReportScope,
-    build_report_condition,
-    build_report_filter,
-)
+from huntdesk.reports.filters import ReportScope, build_report_condition, build_report_filter
 from huntdesk.reports.schemas import (
     CurrencySalesTotal,
     DailySalesTotal,

@@ -4,11 +4,7 @@ from sqlalchemy import and_, case, exists, or_, select
 from sqlalchemy.orm import Session
 
 from huntdesk.errors import NotFoundError
-from huntdesk.json_rows import (
-    build_json_array,
-    find_json_row,
-    select_json_rows,
-)
+from huntdesk.json_rows import build_json_array, find_json_row, select_json_rows
 from huntdesk.models.auth import HAS_CREDENTIALS, Account, LinkToken, LinkType
 from huntdesk.models.base import CURRENT_TIME
 from huntdesk.models.mail import MailStatus, OutboxMail

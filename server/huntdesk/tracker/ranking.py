@@ -5,9 +5,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
-from huntdesk.json_rows import (
-    fetch_json_rows,
-)
+from huntdesk.json_rows import fetch_json_rows
 from huntdesk.models.participants import Participant
 from huntdesk.models.stops import Stop
 from huntdesk.pagination import build_single_page

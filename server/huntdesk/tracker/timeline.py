@@ -6,10 +6,7 @@ from sqlalchemy import ColumnElement, null, select
 from sqlalchemy.orm import Session
 
 from huntdesk.auth.dependencies import AuthenticatedStaff
-from huntdesk.json_rows import (
-    build_json_row,
-    select_json_rows,
-)
+from huntdesk.json_rows import build_json_row, select_json_rows
 from huntdesk.media.urls import build_signed_urls, issue_media_token
 from huntdesk.models.challenges import Challenge
 from huntdesk.models.participants import Completion, Participant
