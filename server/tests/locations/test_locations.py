@@ -1,3 +1,5 @@
+from collections import defaultdict
+
 import pytest
 
 from tests.support.factories import create_hunt, create_location
@@ -65,3 +67,18 @@ def test_options_describe_each_currency(director):
     currencies = director.get("/location-options").json()["currencies"]
 
     assert {"currency": "JPY", "currencyDecimals": 0, "name": "Japanese Yen"} in currencies
+
+
+def test_currency_decimals_match_the_released_ones(director):
+    """A Babel upgrade that changes one of these needs a migration of the stored amounts."""
+    currencies = director.get("/location-options").json()["currencies"]
+
+    codes_by_decimals = defaultdict(set)
+    for option in currencies:
+        codes_by_decimals[option["currencyDecimals"]].add(option["currency"])
+    del codes_by_decimals[2]
+    assert {decimals: " ".join(sorted(codes)) for decimals, codes in codes_by_decimals.items()} == {
+        0: "AFN ALL BIF CLP COP DJF GNF HUF IDR IQD IRR ISK JPY KMF KPW KRW LAK LBP MGA MMK PYG "
+        "RWF SOS SYP UGX VND VUV XAF XOF XPF YER",
+        3: "BHD JOD KWD LYD OMR TND",
+    }
