@@ -1,5 +1,6 @@
 """The API application: `uvicorn huntdesk.main:create_app --factory`."""
 
+import gc
 from importlib.metadata import version
 
 from fastapi import FastAPI
@@ -44,4 +45,7 @@ def create_app() -> FastAPI:
     # Invalid settings fail the start-up instead of the first request.
     get_settings()
     configure_logging()
-    return build_api()
+    app = build_api()
+    # A full collection would otherwise scan every imported module, and pause all requests.
+    gc.freeze()
+    return app
