@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from pydantic import BaseModel
+from pydantic_core import from_json
 from sqlalchemy import Select, bindparam, exists, func, select
 from sqlalchemy.orm import Session
 
@@ -12,15 +13,20 @@ from huntdesk.errors import NotFoundError
 from huntdesk.hunts.capacity import ALLOCATED_TICKET_COUNT
 from huntdesk.hunts.scope import build_hunt_condition
 from huntdesk.json_rows import select_json_rows
+from huntdesk.locations.columns import build_location_columns
 from huntdesk.models.hunts import Hunt, HuntStatus
-from huntdesk.models.locations import Location
 from huntdesk.models.sales import Sale
 from huntdesk.models.staff import StaffProfile
 from huntdesk.sales.schemas import CreateSaleRequest
 
-LOCK_HUNT = select(Hunt.id).where(Hunt.id == bindparam("hunt_id")).with_for_update()
 SELLER_ID = bindparam("seller_id", type_=StaffProfile.id.type)
 SELLER_NAME = select(StaffProfile.name).where(StaffProfile.id == SELLER_ID).scalar_subquery()
+
+# Every sale of the hunt waits while this runs, so it holds only what another sale can change.
+SELECT_AVAILABILITY = select(
+    (Hunt.capacity - ALLOCATED_TICKET_COUNT).label("remaining_capacity"),
+    exists().where(Sale.client_ref == bindparam("client_ref")).label("is_repeat"),
+).where(Hunt.id == bindparam("hunt_id"))
 
 
 class SaleContext(BaseModel):
@@ -40,7 +46,7 @@ class SaleContext(BaseModel):
 
 
 @cache_statement
-def select_sale_context(staff: AuthenticatedStaff) -> Select[str]:
+def select_locked_hunt(staff: AuthenticatedStaff) -> Select[str]:
     return (
         select_json_rows(
             Hunt.name.label("hunt_name"),
@@ -48,36 +54,34 @@ def select_sale_context(staff: AuthenticatedStaff) -> Select[str]:
             Hunt.suspension_reason,
             Hunt.price_cents,
             Hunt.currency,
-            (Hunt.capacity - ALLOCATED_TICKET_COUNT).label("remaining_capacity"),
             build_hunt_condition(staff).label("is_hunt_in_scope"),
             Hunt.location_id,
-            Location.name.label("location_name"),
-            Location.timezone,
+            *build_location_columns(Hunt.location_id),
             SELLER_ID.label("seller_id"),
             func.coalesce(SELLER_NAME, "").label("seller_name"),
-            exists().where(Sale.client_ref == bindparam("client_ref")).label("is_repeat"),
         )
-        .join_from(Hunt, Location)
         .where(Hunt.id == bindparam("hunt_id"))
+        .with_for_update()
     )
 
 
 def lock_sale_context(
     session: Session, staff: AuthenticatedStaff, request: CreateSaleRequest
 ) -> SaleContext:
-    """Lock the hunt, then read in a second statement, which sees every earlier sale's commit."""
-    statement = select_sale_context(staff)
+    """Lock the hunt, then count in a second statement, which sees every earlier sale's commit."""
     connection = session.connection()
 
     def read_context(seller_id: UUID) -> SaleContext:
-        document = connection.scalars(
-            statement,
-            {"hunt_id": request.hunt_id, "client_ref": request.client_ref, "seller_id": seller_id},
+        document = connection.scalar(
+            select_locked_hunt(staff), {"hunt_id": request.hunt_id, "seller_id": seller_id}
+        )
+        if document is None:
+            raise NotFoundError("hunt")
+        availability = connection.execute(
+            SELECT_AVAILABILITY, {"hunt_id": request.hunt_id, "client_ref": request.client_ref}
         ).one()
-        return SaleContext.model_validate_json(document)
+        return SaleContext(**from_json(document), **availability._asdict())
 
-    if connection.scalar(LOCK_HUNT, {"hunt_id": request.hunt_id}) is None:
-        raise NotFoundError("hunt")
     context = read_context(request.seller_id or staff.id)
     # An unknown seller_id has no name. Its sale is recorded under the uploader, `staff`.
     return context if context.seller_name else read_context(staff.id)
