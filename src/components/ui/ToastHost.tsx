@@ -18,7 +18,11 @@ function renderToast({
 }: ToastConfigParams<unknown>) {
   return (
     isVisible && (
-      <Pressable role="status" onPress={() => hide()} style={styles.toast}>
+      <Pressable
+        role="status"
+        onPress={() => hide()}
+        style={[styles.toast, type === "success" && styles.successToast]}
+      >
         <Notice
           tone={type === "error" ? "danger" : "success"}
           message={text1}
@@ -44,4 +48,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
     boxShadow: shadows.floating,
   },
+  // It slides across the header, where it would take the user's next tap.
+  successToast: { pointerEvents: "none" },
 });
