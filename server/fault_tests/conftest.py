@@ -21,8 +21,8 @@ def start_service(tmp_path_factory):
 
         def start_service(service_class):
             service = service_class(directory)
-            stack.callback(service.kill)
-            service.start()
+            stack.callback(service.kill_process)
+            service.start_process()
             return service
 
         yield start_service

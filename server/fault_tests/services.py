@@ -26,7 +26,7 @@ class Service:
     def read_log(self):
         return self.log_path.read_text(errors="replace")
 
-    def start(self):
+    def start_process(self):
         with self.log_path.open("ab") as log_file:
             log_offset = len(self.read_log())
             self.process = subprocess.Popen(
@@ -44,7 +44,7 @@ class Service:
 
         wait_until(is_ready, START_TIMEOUT_SECONDS)
 
-    def kill(self):
+    def kill_process(self):
         if self.process and self.process.returncode is None:
             with suppress(ProcessLookupError):
                 os.killpg(self.process.pid, signal.SIGKILL)
@@ -53,11 +53,11 @@ class Service:
     @contextmanager
     def simulate_crash(self):
         """Connections are refused until the block ends."""
-        self.kill()
+        self.kill_process()
         try:
             yield
         finally:
-            self.start()
+            self.start_process()
 
     @contextmanager
     def simulate_hang(self):
@@ -77,8 +77,8 @@ class Service:
             yield
             self.process.wait(START_TIMEOUT_SECONDS)
         finally:
-            self.kill()
-            self.start()
+            self.kill_process()
+            self.start_process()
 
 
 class MysqlService(Service):
